@@ -1,0 +1,53 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// Top to bottom: a layer may import only from the layers after it.
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'store',
+  'services',
+  'domain',
+  'styles',
+  'i18n',
+  'config',
+];
+
+const zones = LAYERS.slice(1).map((layer, above) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, above + 1).map((name) => `./src/${name}`),
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.build', '.expo', 'android', 'ios'] },
+  expo,
+  {
+    // The phone's module is the one that an import is checked against, not its web twin.
+    settings: { 'import/resolver': { node: { extensions: ['.js', '.mjs', '.json'] }, typescript: false } },
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['src/domain/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: 'Pass `now` in.' },
+        { selector: "MemberExpression[object.name='Date'][property.name='now']", message: 'Pass `now` in.' },
+      ],
+    },
+  },
+  {
+    files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['tests/{logic,phone}/**'], languageOptions: { globals: globals.jest } },
+]);
