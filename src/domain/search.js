@@ -1,0 +1,48 @@
+import Fuse from 'fuse.js';
+import { looseKey, namesOf } from './names';
+
+const FUZZY_OPTIONS = { keys: ['text'], threshold: 0.3, ignoreLocation: true, ignoreFieldNorm: true };
+const FUZZY_CANDIDATES = 24;
+const LONGEST_FUZZY_QUERY = 64;
+
+const searchTexts = new WeakMap();
+
+// Each name starts a line, so a match cannot span two names and a prefix is "\n" plus the query.
+function searchTextOf(plant) {
+  if (!searchTexts.has(plant)) searchTexts.set(plant, `\n${namesOf(plant).map(looseKey).join('\n')}`);
+  return searchTexts.get(plant);
+}
+
+/** Folds every name ahead of the first keystroke. */
+export function prepareSearch(records) {
+  for (const { plant } of records) searchTextOf(plant);
+}
+
+// Fuse is too slow for a whole deck on a phone, so it ranks only the plants that share the most letter pairs.
+function searchWithTypos(records, key) {
+  const pairs = Array.from({ length: key.length - 1 }, (_, start) => key.slice(start, start + 2));
+  const byPairsShared = Array.from({ length: pairs.length + 1 }, () => []);
+  for (const record of records) {
+    const text = searchTextOf(record.plant);
+    let shared = 0;
+    for (const pair of pairs) if (text.includes(pair)) shared += 1;
+    if (shared > 0) byPairsShared[shared].push({ record, text });
+  }
+  const candidates = byPairsShared.reverse().flat().slice(0, FUZZY_CANDIDATES);
+  return new Fuse(candidates, FUZZY_OPTIONS).search(key).map(({ item }) => item.record);
+}
+
+/** Plants with a name that starts with the query, then those that contain it; failing both, near misses. */
+export function searchRecords(records, query) {
+  const key = looseKey(query);
+  if (key === '') return records;
+  const prefix = `\n${key}`;
+  const starting = [];
+  const containing = [];
+  for (const record of records) {
+    const text = searchTextOf(record.plant);
+    if (text.includes(key)) (text.includes(prefix) ? starting : containing).push(record);
+  }
+  const found = starting.concat(containing);
+  return found.length > 0 || key.length > LONGEST_FUZZY_QUERY ? found : searchWithTypos(records, key);
+}

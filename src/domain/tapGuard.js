@@ -1,0 +1,22 @@
+export const GUARD_MS = 250;
+
+/**
+ * Lets one action through at a time, then stays shut for a moment so that a double tap cannot land
+ * on what the first tap brought up. `elapsed` is a monotonic clock in milliseconds.
+ */
+export function createTapGuard(elapsed) {
+  let opensAt = -Infinity;
+  const isOpen = () => elapsed() >= opensAt;
+  return {
+    isOpen,
+    async run(action) {
+      if (!isOpen()) return;
+      opensAt = Infinity;
+      try {
+        await action();
+      } finally {
+        opensAt = elapsed() + GUARD_MS;
+      }
+    },
+  };
+}
