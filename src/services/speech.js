@@ -1,0 +1,8 @@
+import * as Speech from 'expo-speech';
+import { languageOf } from '../domain/names';
+
+export async function speakName(name) {
+  // Otherwise each tap would queue another reading.
+  await Speech.stop();
+  Speech.speak(name, { language: languageOf(name) });
+}
