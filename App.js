@@ -1,0 +1,19 @@
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStartup } from './src/hooks/useStartup';
+import { RootStack } from './src/navigation/RootStack';
+import { CrashScreen, LoadFailedScreen } from './src/screens/FailureScreen';
+
+export default function App() {
+  const status = useStartup();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        {status === 'ready' && <RootStack />}
+        {status === 'failed' && <LoadFailedScreen />}
+      </ErrorBoundary>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,55 @@
+import { useId } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, radius, space, TARGET_SIZE } from '../styles/theme';
+import { typography } from '../styles/typography';
+import { Text } from './Text';
+
+/** A text input with its label above and its error or help below. `hideLabel` leaves the label to screen readers. */
+export function Field({ label, hideLabel, help, error, multiline, ...props }) {
+  const noteId = useId();
+  const note = error ?? help;
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={note ? noteId : undefined}
+        accessibilityHint={note}
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        multiline={multiline}
+        placeholderTextColor={colors.muted}
+        style={[typography.body, fieldBox, multiline && styles.multiline, error && styles.invalid]}
+        {...props}
+      />
+      {note && (
+        <Text id={noteId} variant="small" role={error && 'alert'} color={error && colors.red}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: {
+    minHeight: TARGET_SIZE,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    backgroundColor: colors.surface,
+    borderColor: colors.violet,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  multiline: { minHeight: 2 * TARGET_SIZE, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.red, borderWidth: 2 },
+});
+
+export const fieldBox = styles.box;

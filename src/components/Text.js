@@ -1,0 +1,19 @@
+import { Text as NativeText } from 'react-native';
+import { typography } from '../styles/typography';
+
+// Krona One is so wide that at twice its size one word would not fit a small phone.
+const HEADING_VARIANTS = ['display', 'title', 'section'];
+const MAX_HEADING_SCALE = 1.5;
+
+/** `variant` names a style in typography.js. `level` makes the text a heading. */
+export function Text({ variant = 'body', level, color, style, ...props }) {
+  return (
+    <NativeText
+      role={level ? 'heading' : undefined}
+      aria-level={level}
+      maxFontSizeMultiplier={HEADING_VARIANTS.includes(variant) ? MAX_HEADING_SCALE : undefined}
+      style={[typography[variant], color && { color }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { formatMoment } from '../../i18n/time';
+import { colors, radius, row, space } from '../../styles/theme';
+import { Text } from '../Text';
+import { RateRing } from './RateRing';
+
+function nextQuestionText({ due, nextDue }, now) {
+  if (!nextDue) return t('home.nextNow');
+  return t(due > 0 ? 'home.nextNowAndAt' : 'home.nextAt', { time: formatMoment(nextDue, now) });
+}
+
+export function RateCard({ summary, now }) {
+  const { rate, sorted, remembered, unsorted } = summary;
+  return (
+    <View style={styles.card}>
+      <View style={styles.top}>
+        <RateRing rate={rate} />
+        <View style={styles.words}>
+          <Text variant="section" level={2} style={styles.white}>
+            {t('rate.title')}
+          </Text>
+          <Text style={styles.white}>
+            {sorted > 0 ? t('home.remembered', { remembered, sorted }) : t('home.nothingSorted')}
+          </Text>
+        </View>
+      </View>
+      {sorted + unsorted > 0 && (
+        <View style={styles.counts}>
+          {['known', 'learning', 'unsorted'].map((state) => (
+            <View key={state} accessible style={styles.count}>
+              <Text variant="title" color={colors.orangeTint}>
+                {summary[state]}
+              </Text>
+              <Text variant="small" style={styles.white}>
+                {t(`home.${state}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {sorted > 0 && (
+        <Text variant="label" style={[styles.white, styles.next]}>
+          {nextQuestionText(summary, now)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.m, padding: space.l, borderRadius: radius.card, backgroundColor: colors.violet },
+  top: { ...row, flexWrap: 'wrap', justifyContent: 'center', gap: space.m },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: space.xs },
+  white: { color: colors.surface },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  count: {
+    flexGrow: 1,
+    alignItems: 'center',
+    padding: space.s,
+    borderRadius: radius.control,
+    backgroundColor: colors.violetDeep,
+  },
+  next: { textAlign: 'center' },
+});

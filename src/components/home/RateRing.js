@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import Circle from 'react-native-progress/Circle';
+import { formatRate, t } from '../../i18n';
+import { centred, colors } from '../../styles/theme';
+import { Text } from '../Text';
+
+export function RateRing({ rate }) {
+  return (
+    <View accessible role="img" aria-label={t('rate.label', { rate: formatRate(rate) })} style={centred}>
+      <Circle
+        animated={false}
+        progress={(rate ?? 0) / 100}
+        size={124}
+        thickness={12}
+        borderWidth={0}
+        strokeCap={rate ? 'round' : 'butt'}
+        color={colors.greenBright}
+        unfilledColor={colors.violetDeep}
+      />
+      <Text variant="display" color={colors.surface} maxFontSizeMultiplier={1} style={styles.rate}>
+        {formatRate(rate)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rate: { position: 'absolute', fontSize: 23 },
+});

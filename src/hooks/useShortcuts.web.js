@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+// The digit row needs Shift on some layouts, and U is elsewhere on others, so both key and position count.
+const KEYS_BY_POSITION = { Digit1: '1', Digit2: '2' };
+
+/** Runs `handlers[key]` for a key press, except while typing, in a dialog, or for Space on a focused button. */
+export function useShortcuts(handlers) {
+  const isFocused = useIsFocused();
+
+  const onKeyDown = useEffectEvent((event) => {
+    const { target } = event;
+    if (event.ctrlKey || event.metaKey || event.altKey) return;
+    if (target.closest('input, textarea') || document.querySelector('[aria-modal]')) return;
+    // A held Enter would go on clicking the focused button.
+    if (event.repeat && event.key === 'Enter') event.preventDefault();
+    const handler = handlers[KEYS_BY_POSITION[event.code] ?? event.key.toLowerCase()];
+    if (!handler || (event.key === ' ' && target.closest('button:not([data-passes-space])'))) return;
+    event.preventDefault();
+    if (!event.repeat) handler();
+  });
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const listener = (event) => onKeyDown(event);
+    window.addEventListener('keydown', listener, true);
+    return () => window.removeEventListener('keydown', listener, true);
+  }, [isFocused]);
+}

@@ -1,0 +1,27 @@
+import { useCallback, useRef, useState } from 'react';
+import { asAppError } from '../domain/AppError';
+
+/** Runs one async task at a time, ignoring a second tap, and keeps its failure for the screen to show. */
+export function useTask(failureCode = 'writeFailed') {
+  const isRunning = useRef(false);
+  const [state, setState] = useState({ isBusy: false, error: null });
+
+  const run = useCallback(
+    async (task) => {
+      if (isRunning.current) return;
+      isRunning.current = true;
+      setState({ isBusy: true, error: null });
+      let error = null;
+      try {
+        await task();
+      } catch (failure) {
+        error = asAppError(failure, failureCode);
+      }
+      isRunning.current = false;
+      setState({ isBusy: false, error });
+    },
+    [failureCode],
+  );
+
+  return { ...state, run };
+}

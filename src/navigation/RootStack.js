@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useUpkeep } from '../hooks/useUpkeep';
+import { t } from '../i18n';
+import { AddPlantScreen } from '../screens/AddPlantScreen';
+import { DeckScreen } from '../screens/DeckScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { PlantDetailScreen } from '../screens/PlantDetailScreen';
+import { PlantEditorScreen } from '../screens/PlantEditorScreen';
+import { ReviewScreen } from '../screens/ReviewScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SortScreen } from '../screens/SortScreen';
+import { colors } from '../styles/theme';
+import { useOutsideEntries } from './useOutsideEntries';
+
+const Stack = createNativeStackNavigator();
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.violet, background: colors.page },
+};
+const DOCUMENT_TITLE = { formatter: () => t('appName') };
+
+// Functions, so that a screen's code does not run before the screen is opened.
+const SCREENS = {
+  Home: () => HomeScreen,
+  Review: () => ReviewScreen,
+  Sort: () => SortScreen,
+  Deck: () => DeckScreen,
+  PlantDetail: () => PlantDetailScreen,
+  AddPlant: () => AddPlantScreen,
+  PlantEditor: () => PlantEditorScreen,
+  Settings: () => SettingsScreen,
+};
+
+export function RootStack() {
+  const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
+  useUpkeep();
+  useOutsideEntries(navigation, isReady);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(SCREENS).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
