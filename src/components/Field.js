@@ -4,7 +4,7 @@ import { colors, radius, space, TARGET_SIZE } from '../styles/theme';
 import { typography } from '../styles/typography';
 import { Text } from './Text';
 
-/** A text input with its label above and its error or help below. `hideLabel` leaves the label to screen readers. */
+/** A labelled text input. Its error goes above it, where the keyboard cannot cover it. */
 export function Field({ label, hideLabel, help, error, multiline, ...props }) {
   const noteId = useId();
   const note = error ?? help;
@@ -13,6 +13,11 @@ export function Field({ label, hideLabel, help, error, multiline, ...props }) {
       {!hideLabel && (
         <Text variant="label" aria-hidden>
           {label}
+        </Text>
+      )}
+      {error && (
+        <Text id={noteId} variant="small" role="alert" color={colors.red}>
+          {error}
         </Text>
       )}
       <TextInput
@@ -28,9 +33,9 @@ export function Field({ label, hideLabel, help, error, multiline, ...props }) {
         style={[typography.body, fieldBox, multiline && styles.multiline, error && styles.invalid]}
         {...props}
       />
-      {note && (
-        <Text id={noteId} variant="small" role={error && 'alert'} color={error && colors.red}>
-          {note}
+      {help && !error && (
+        <Text id={noteId} variant="small">
+          {help}
         </Text>
       )}
     </View>

@@ -70,7 +70,14 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', aspectRatio: 1, borderRadius: 999, backgroundColor: colors.violetHaze },
   upperCircle: { width: 280, top: -110, right: -90 },
   lowerCircle: { width: 340, bottom: -60, left: -170 },
-  header: { ...row, gap: space.xs, minHeight: 60, paddingLeft: space.xs, paddingRight: space.l },
+  header: {
+    ...row,
+    gap: space.xs,
+    minHeight: 60,
+    paddingVertical: space.xs,
+    paddingLeft: space.xs,
+    paddingRight: space.l,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
   body: { gap: space.l, paddingHorizontal: space.l, paddingBottom: space.xl },
 });

@@ -1,8 +1,8 @@
 import { Text as NativeText } from 'react-native';
 import { typography } from '../styles/typography';
 
-// Krona One is so wide that at twice its size one word would not fit a small phone.
-const HEADING_VARIANTS = ['display', 'title', 'section'];
+// These are large already: at twice their size one word would not fit a small phone.
+const HEADING_VARIANTS = ['display', 'title', 'section', 'name'];
 const MAX_HEADING_SCALE = 1.5;
 
 /** `variant` names a style in typography.js. `level` makes the text a heading. */

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
@@ -20,6 +20,12 @@ export function DeckScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const records = useMemo(() => newestFirst(deck), [deck]);
   const found = useMemo(() => searchRecords(records, query), [records, query]);
+
+  const list = useRef(null);
+  function search(text) {
+    setQuery(text);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
 
   const openPlant = useCallback((plantId) => navigation.navigate('PlantDetail', { plantId }), [navigation]);
   const renderRow = useCallback(
@@ -44,13 +50,14 @@ export function DeckScreen({ navigation }) {
           placeholder={t('deck.search')}
           help={t('deck.count', { count: found.length })}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={search}
           onFocus={() => prepareSearch(records)}
           autoCapitalize="none"
           enterKeyHint="search"
         />
       </View>
       <FlatList
+        ref={list}
         data={found}
         keyExtractor={idOf}
         renderItem={renderRow}

@@ -31,6 +31,7 @@ function ChartBox({ height, label, children: renderChart }) {
   return (
     // A hidden screen measures 0 in a browser; the chart keeps its last width meanwhile.
     <View
+      testID="chart-box"
       style={{ height: height * scale }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >

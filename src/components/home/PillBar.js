@@ -32,6 +32,8 @@ const styles = StyleSheet.create({
     marginHorizontal: space.l,
     paddingHorizontal: space.m,
     borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.page,
     backgroundColor: colors.violetLight,
     boxShadow: '0 3px 10px rgba(29, 16, 34, 0.25)',
   },

@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
 import { formatMoment } from '../../i18n/time';
 import { colors, radius, row, space } from '../../styles/theme';
 import { Text } from '../Text';
 import { RateRing } from './RateRing';
+
+// The longest word beside the ring. With less room than it needs, the words go under the ring.
+const WORD_WIDTH = 126;
 
 function nextQuestionText({ due, nextDue }, now) {
   if (!nextDue) return t('home.nextNow');
@@ -12,11 +15,12 @@ function nextQuestionText({ due, nextDue }, now) {
 
 export function RateCard({ summary, now }) {
   const { rate, sorted, remembered, unsorted } = summary;
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.card}>
       <View style={styles.top}>
         <RateRing rate={rate} />
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: WORD_WIDTH * fontScale }]}>
           <Text variant="section" level={2} style={styles.white}>
             {t('rate.title')}
           </Text>
@@ -51,7 +55,7 @@ export function RateCard({ summary, now }) {
 const styles = StyleSheet.create({
   card: { gap: space.m, padding: space.l, borderRadius: radius.card, backgroundColor: colors.violet },
   top: { ...row, flexWrap: 'wrap', justifyContent: 'center', gap: space.m },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, gap: space.xs, minWidth: Platform.select({ web: 'min-content' }) },
   white: { color: colors.surface },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   count: {

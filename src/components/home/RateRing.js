@@ -10,8 +10,8 @@ export function RateRing({ rate }) {
       <Circle
         animated={false}
         progress={(rate ?? 0) / 100}
-        size={124}
-        thickness={12}
+        size={112}
+        thickness={11}
         borderWidth={0}
         strokeCap={rate ? 'round' : 'butt'}
         color={colors.greenBright}
@@ -25,5 +25,5 @@ export function RateRing({ rate }) {
 }
 
 const styles = StyleSheet.create({
-  rate: { position: 'absolute', fontSize: 23 },
+  rate: { position: 'absolute', fontSize: 21 },
 });

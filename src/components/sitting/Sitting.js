@@ -106,7 +106,7 @@ export function Sitting({ title, queue, asksRecall, Summary }) {
 }
 
 const styles = StyleSheet.create({
-  undo: { maxWidth: '50%', marginRight: -space.s, paddingVertical: 0 },
+  undo: { flexShrink: 1, maxWidth: '50%', marginRight: -space.s, paddingVertical: 0 },
   progress: { ...row, gap: space.m, paddingHorizontal: space.l, paddingBottom: space.m },
   bar: { flex: 1 },
   error: { marginHorizontal: space.l, marginBottom: space.s },
