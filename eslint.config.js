@@ -25,8 +25,12 @@ module.exports = defineConfig([
   { ignores: ['dist', '.build', '.expo', 'android', 'ios'] },
   expo,
   {
-    // The phone's module is the one that an import is checked against, not its web twin.
-    settings: { 'import/resolver': { node: { extensions: ['.js', '.mjs', '.json'] }, typescript: false } },
+    settings: {
+      // Their published builds hide some exports from the linter.
+      'import/ignore': ['node_modules[\\\\/]+(@?react-native|expo-notifications|expo-splash-screen)'],
+      // The phone's module is the one that an import is checked against, not its web twin.
+      'import/resolver': { node: { extensions: ['.js', '.mjs', '.json'] }, typescript: false },
+    },
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

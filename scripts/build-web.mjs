@@ -1,5 +1,5 @@
-import { installPackages } from './lib/install.mjs';
-import { exportApp } from './lib/run.mjs';
+import { installPackages } from './lib/install.js';
+import { exportApp } from './lib/run.js';
 
 installPackages();
 exportApp(['web'], 'dist');

@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
-import { launchOptions } from './lib/browser.mjs';
-import { FLOWERS, flowerSvg, iconSvg, render } from './lib/drawings.mjs';
+import { launchOptions } from './lib/browser.js';
+import { FLOWERS, flowerSvg, iconSvg, render } from './lib/drawings.js';
 
 const VIOLET = '#991cca';
 const ICONS = {

@@ -1,6 +1,6 @@
 import { lookup } from 'node:dns/promises';
-import { installPackages } from './lib/install.mjs';
-import { runTool } from './lib/run.mjs';
+import { installPackages } from './lib/install.js';
+import { runTool } from './lib/run.js';
 
 installPackages();
 

@@ -1,6 +1,6 @@
-import { installBrowser } from './lib/browser.mjs';
-import { installPackages } from './lib/install.mjs';
-import { exportApp, runTool } from './lib/run.mjs';
+import { installBrowser } from './lib/browser.js';
+import { installPackages } from './lib/install.js';
+import { exportApp, runTool } from './lib/run.js';
 
 installPackages();
 installBrowser();

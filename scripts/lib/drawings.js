@@ -10,7 +10,7 @@ function petals({ count, length, width, turn = 0, attributes }) {
 }
 
 /** A white five-petalled flower whose radius is `share` of the square's side. */
-export function iconSvg({ share, background = 'none', corner = 0 }) {
+function iconSvg({ share, background = 'none', corner = 0 }) {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-50 -50 100 100">
     <mask id="eye"><circle r="120" fill="#fff"/><circle r="27"/></mask>
     <rect x="-50" y="-50" width="100" height="100" rx="${corner}" fill="${background}"/>
@@ -20,7 +20,7 @@ export function iconSvg({ share, background = 'none', corner = 0 }) {
     </g></svg>`;
 }
 
-export const FLOWERS = {
+const FLOWERS = {
   violet: { count: 5, width: 50, outer: '#7b45d6', inner: '#e3d4ff', eye: '#ffc933', eyeSize: 9 },
   poppy: { count: 4, width: 105, outer: '#e8321f', inner: '#7c0d12', eye: '#26301c', eyeSize: 17 },
   daisy: { count: 21, width: 14, outer: '#ffffff', inner: '#dfe3d2', eye: '#f6b911', eyeSize: 26 },
@@ -30,7 +30,7 @@ export const FLOWERS = {
 };
 
 /** A flower in a meadow, in a 4:3 frame. */
-export function flowerSvg({ count, width, outer, inner, eye, eyeSize }) {
+function flowerSvg({ count, width, outer, inner, eye, eyeSize }) {
   const lights = range(26).map(
     (index) =>
       `<circle cx="${(index * 151) % 400}" cy="${(index * 89) % 300}" r="${14 + ((index * 7) % 26)}"
@@ -54,8 +54,10 @@ export function flowerSvg({ count, width, outer, inner, eye, eyeSize }) {
 }
 
 /** Renders an SVG on a Playwright page. Resolves to the picture's bytes. */
-export async function render(page, svg, { width, height = width, ...screenshot }) {
+async function render(page, svg, { width, height = width, ...screenshot }) {
   await page.setViewportSize({ width, height });
   await page.setContent(`<style>body{margin:0}svg{display:block;width:100vw;height:100vh}</style>${svg}`);
   return page.screenshot({ omitBackground: screenshot.type !== 'jpeg', ...screenshot });
 }
+
+module.exports = { iconSvg, FLOWERS, flowerSvg, render };

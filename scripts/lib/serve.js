@@ -1,9 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import sirv from 'sirv';
+const { once } = require('node:events');
+const { createServer } = require('node:http');
+const sirv = require('sirv');
 
 /** Serves a folder on a free port of this computer. */
-export async function serve(folder) {
+async function serve(folder) {
   const server = createServer(sirv(folder)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
@@ -14,3 +14,5 @@ export async function serve(folder) {
     },
   };
 }
+
+module.exports = { serve };

@@ -1,9 +1,9 @@
-import { buildSync } from 'esbuild';
+const { buildSync } = require('esbuild');
 
 let bundle;
 
 /** Runs `task(argument)` in a blank page of the app's origin, where `window.appStorage` is the app's storage code. */
-export async function inStoragePage(context, appUrl, task, argument) {
+async function inStoragePage(context, appUrl, task, argument) {
   bundle ??= buildSync({
     entryPoints: ['tests/support/browserStorage.js'],
     bundle: true,
@@ -19,8 +19,10 @@ export async function inStoragePage(context, appUrl, task, argument) {
   return result;
 }
 
-export const writeDeck = (context, appUrl, records, jpegs) =>
+const writeDeck = (context, appUrl, records, jpegs) =>
   inStoragePage(context, appUrl, (data) => window.appStorage.write(...data), [
     records,
     jpegs.map((jpeg) => jpeg.toString('base64')),
   ]);
+
+module.exports = { inStoragePage, writeDeck };

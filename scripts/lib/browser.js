@@ -1,6 +1,6 @@
-import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { run, runTool } from './run.mjs';
+const { existsSync, readFileSync } = require('node:fs');
+const path = require('node:path');
+const { run, runTool } = require('./run');
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
@@ -10,12 +10,12 @@ const onPath = (name) =>
     .find(existsSync);
 
 /** Playwright's launch options: the browser on PATH, or with none there, Playwright's own. */
-export const launchOptions = () => ({
+const launchOptions = () => ({
   executablePath: NAMES.map(onPath).find(Boolean),
   args: ['--disable-quic'],
 });
 
-export function installBrowser() {
+function installBrowser() {
   if (launchOptions().executablePath) return;
   // Ubuntu's package is a snap, which does not run in a container.
   const isDebian =
@@ -27,3 +27,5 @@ export function installBrowser() {
     runTool('playwright', ['install', 'chromium']);
   }
 }
+
+module.exports = { launchOptions, installBrowser };

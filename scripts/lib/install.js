@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { ROOT, run } from './run.mjs';
+const { createHash } = require('node:crypto');
+const { existsSync, readFileSync, writeFileSync } = require('node:fs');
+const path = require('node:path');
+const { ROOT, run } = require('./run');
 
 const STAMP = path.join(ROOT, 'node_modules', '.installed');
 const LOCK = path.join(ROOT, 'package-lock.json');
@@ -12,10 +12,12 @@ function fingerprint() {
 }
 
 /** Installs the packages, unless those installed already match package.json and its lock. */
-export function installPackages() {
+function installPackages() {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === fingerprint()) return;
   // `npm pack` leaves the lock out.
   const command = existsSync(LOCK) ? 'ci' : 'install';
   run(process.execPath, [process.env.npm_execpath, command, '--include=dev', '--no-audit', '--no-fund']);
   writeFileSync(STAMP, fingerprint());
 }
+
+module.exports = { installPackages };

@@ -1,15 +1,14 @@
-import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+const { spawnSync } = require('node:child_process');
+const { readFileSync } = require('node:fs');
+const path = require('node:path');
 
-export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const ROOT = path.resolve(__dirname, '../..');
 
 // The TypeScript set-up crashes `expo start` on Node 20, and this project has no TypeScript.
 const EXPO_ENV = { EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
 
 /** Runs a command to its end, and ends this script too if it fails. */
-export function run(command, args, { env, cwd = ROOT } = {}) {
+function run(command, args, { env, cwd = ROOT } = {}) {
   const { status, error } = spawnSync(command, args, {
     cwd,
     stdio: 'inherit',
@@ -20,13 +19,13 @@ export function run(command, args, { env, cwd = ROOT } = {}) {
 }
 
 /** Runs the program `name` of an installed package. */
-export function runTool(name, args, options) {
+function runTool(name, args, options) {
   const folder = path.join(ROOT, 'node_modules', name);
   const { bin } = JSON.parse(readFileSync(path.join(folder, 'package.json'), 'utf8'));
   run(process.execPath, [path.join(folder, bin[name] ?? bin), ...args], options);
 }
 
-export function exportApp(platforms, outputDir, options = {}) {
+function exportApp(platforms, outputDir, options = {}) {
   const args = [
     'export',
     ...platforms.flatMap((platform) => ['--platform', platform]),
@@ -37,3 +36,5 @@ export function exportApp(platforms, outputDir, options = {}) {
   if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
   runTool('expo', args, { ...options, env: { EXPO_OFFLINE: '1', ...options.env } });
 }
+
+module.exports = { ROOT, run, runTool, exportApp };

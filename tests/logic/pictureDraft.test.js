@@ -1,0 +1,52 @@
+import { createPictureDraft } from '../../src/store/pictureDraft';
+import { deferred, settle } from './support/memoryDevice';
+
+function startDraft() {
+  const files = new Set();
+  const download = deferred();
+  const create = (uri) => files.add(uri) && uri;
+  const controls = createPictureDraft({
+    resize: async (uri) => create(`small ${uri}`),
+    discard: (uri) => files.delete(uri),
+    fetchImage: () => download.promise.then(create),
+  });
+  controls.chooseReferencePhoto({ imageUrl: 'https://photos.test/1.jpg', credit: 'CC0' });
+  return { ...controls, files, download, create };
+}
+
+test('Save waits for a download, which keeps its credit', async () => {
+  const draft = startDraft();
+  const saving = draft.settled();
+  draft.download.resolve('download');
+  expect(await saving).toMatchObject({ picture: { uri: 'small download', credit: 'CC0' }, hasFailed: false });
+});
+
+test('Save does not go on without the picture it waited for', async () => {
+  const draft = startDraft();
+  const saving = draft.settled();
+  draft.download.reject(new Error('503'));
+  expect([await saving, draft.draft.getState().error.code]).toEqual([
+    { picture: null, hasFailed: true },
+    'downloadFailed',
+  ]);
+});
+
+test('a late download does not replace a newer choice', async () => {
+  const draft = startDraft();
+  draft.chooseFile(draft.create('photo'));
+  await draft.settled();
+  draft.download.resolve('download');
+  await settle();
+  expect([draft.draft.getState().picture, [...draft.files]]).toEqual([
+    { uri: 'small photo', credit: null },
+    ['small photo'],
+  ]);
+});
+
+test('a form abandoned during a download leaves no file', async () => {
+  const draft = startDraft();
+  draft.abandon();
+  draft.download.resolve('download');
+  await settle();
+  expect([...draft.files]).toEqual([]);
+});
