@@ -22,7 +22,7 @@ const zones = LAYERS.slice(1).map((layer, above) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.build', '.expo', 'android', 'ios'] },
+  { ignores: ['**/dist', '.build', '**/.expo', 'android', 'ios'] },
   expo,
   {
     settings: {
