@@ -54,14 +54,14 @@ function SpeciesSearch({ onChoose }) {
         renderItem={renderSpecies}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
-          <>
+          <View>
             {status === 'found' && <Text style={styles.empty}>{t('search.noMatches')}</Text>}
             {status === 'failed' && (
               <Notice text={t('search.unavailable')} style={styles.inset}>
                 <Button variant="bare" label={t('common.retry')} onPress={retry} />
               </Notice>
             )}
-          </>
+          </View>
         }
       />
       <Button

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Circle from 'react-native-progress/Circle';
+import { ProgressCircle } from 'react-native-progress/Circle';
 import { formatRate, t } from '../../i18n';
 import { centred, colors } from '../../styles/theme';
 import { Text } from '../Text';
@@ -7,8 +7,7 @@ import { Text } from '../Text';
 export function RateRing({ rate }) {
   return (
     <View accessible role="img" aria-label={t('rate.label', { rate: formatRate(rate) })} style={centred}>
-      <Circle
-        animated={false}
+      <ProgressCircle
         progress={(rate ?? 0) / 100}
         size={112}
         thickness={11}
