@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { centred, colors, pressed, radius, space, TARGET_SIZE } from '../styles/theme';
 import { Icon } from './Icon';
@@ -21,9 +21,9 @@ const VARIANTS = {
 
 /**
  * `hint` is a second line, read out after the label. With `iconOnly` the label is only read out.
- * With a tap `guard`, a press that began while the guard was shut does nothing, however long it is held.
+ * With a tap `guard`, a press that began too soon or on another card does nothing, however long it is held.
  */
-export function Button({
+export const Button = memo(function Button({
   label,
   hint,
   icon,
@@ -36,12 +36,13 @@ export function Button({
   ...props
 }) {
   const { box, ink } = VARIANTS[disabled ? 'disabled' : variant];
-  const beganTooSoon = useRef(false);
+  const pressCounts = useRef(null);
 
   function handlePress() {
-    const isIgnored = beganTooSoon.current;
-    beganTooSoon.current = false;
-    if (!isIgnored) onPress();
+    // A screen reader presses without a press-in.
+    const counts = pressCounts.current?.() ?? true;
+    pressCounts.current = null;
+    if (counts) onPress();
   }
 
   return (
@@ -50,7 +51,7 @@ export function Button({
       aria-label={hint ? `${label}, ${hint}` : label}
       disabled={disabled}
       delayPressIn={0}
-      onPressIn={guard && (() => (beganTooSoon.current = !guard.isOpen()))}
+      onPressIn={guard && (() => (pressCounts.current = guard.beginPress()))}
       onPress={handlePress}
       style={(state) => [styles.button, box, iconOnly && styles.iconOnly, style, state.pressed && pressed]}
       {...props}
@@ -75,7 +76,7 @@ export function Button({
       )}
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStoredPicture } from '../hooks/useStoredPicture';
 import { colors } from '../styles/theme';
 import { Icon } from './Icon';
 
 /** Fills its parent. Without a `label` it is left out for screen readers. */
-export function Picture({ uri, label = '', fit = 'cover', ...props }) {
+export const Picture = memo(function Picture({ uri, label = '', fit = 'cover', ...props }) {
   return (
     <Image
       // A new view for each picture, so that the last one never lingers while the next loads.
@@ -22,7 +23,7 @@ export function Picture({ uri, label = '', fit = 'cover', ...props }) {
       {...props}
     />
   );
-}
+});
 
 export function Leaf({ size = 28 }) {
   return <Icon name="leaf" size={size} color={colors.violetLight} />;

@@ -9,15 +9,15 @@ export const SORT_QUEUE = {
   holds: isUnsorted,
 };
 
-/** The front of a queue without the plants in `passedOver`: its first two records, and how many wait. */
-export function peekQueue(queue, deck, now, passedOver) {
+/** A queue without the plants in `skippedIds`: the records at its `front`, two if it has them, and its counts. */
+export function peekQueue(queue, deck, now, skippedIds) {
   const size = queue.size(deck, now);
   const front = queue
     .list(deck)
-    .slice(0, Math.min(size, passedOver.length + 2))
-    .filter(({ plant }) => !passedOver.includes(plant.id));
-  const passedCount = passedOver
+    .slice(0, Math.min(size, skippedIds.length + 2))
+    .filter(({ plant }) => !skippedIds.includes(plant.id));
+  const skippedCount = skippedIds
     .map((plantId) => findRecord(deck, plantId))
     .filter((record) => record && queue.holds(record.card, now)).length;
-  return { first: front[0] ?? null, second: front[1] ?? null, waiting: size - passedCount, passedCount };
+  return { front, waiting: size - skippedCount, skippedCount };
 }

@@ -6,9 +6,9 @@ export const GUARD_MS = 250;
  */
 export function createTapGuard(elapsed) {
   let opensAt = -Infinity;
+  let cancellations = 0;
   const isOpen = () => elapsed() >= opensAt;
   return {
-    isOpen,
     async run(action) {
       if (!isOpen()) return;
       opensAt = Infinity;
@@ -17,6 +17,16 @@ export function createTapGuard(elapsed) {
       } finally {
         opensAt = elapsed() + GUARD_MS;
       }
+    },
+
+    /** Returns the test for the release: a press counts if the guard was open and nothing cancelled it. */
+    beginPress() {
+      const [wasOpen, cancelledBefore] = [isOpen(), cancellations];
+      return () => wasOpen && cancellations === cancelledBefore;
+    },
+
+    cancelPresses() {
+      cancellations += 1;
     },
   };
 }

@@ -4,6 +4,9 @@ import { useEffect, useEffectEvent } from 'react';
 // The digit row needs Shift on some layouts, and U is elsewhere on others, so both key and position count.
 const KEYS_BY_POSITION = { Digit1: '1', Digit2: '2' };
 
+// Otherwise Space, meant to reveal, would press the button that was last clicked.
+const keepFocusOffButtons = (event) => event.target.closest('button') && event.preventDefault();
+
 /** Runs `handlers[key]` for a key press, except while typing, in a dialog, or for Space on a focused button. */
 export function useShortcuts(handlers) {
   const isFocused = useIsFocused();
@@ -15,7 +18,7 @@ export function useShortcuts(handlers) {
     // A held Enter would go on clicking the focused button.
     if (event.repeat && event.key === 'Enter') event.preventDefault();
     const handler = handlers[KEYS_BY_POSITION[event.code] ?? event.key.toLowerCase()];
-    if (!handler || (event.key === ' ' && target.closest('button:not([data-passes-space])'))) return;
+    if (!handler || (event.key === ' ' && target.closest('button'))) return;
     event.preventDefault();
     if (!event.repeat) handler();
   });
@@ -24,6 +27,10 @@ export function useShortcuts(handlers) {
     if (!isFocused) return undefined;
     const listener = (event) => onKeyDown(event);
     window.addEventListener('keydown', listener, true);
-    return () => window.removeEventListener('keydown', listener, true);
+    window.addEventListener('mousedown', keepFocusOffButtons);
+    return () => {
+      window.removeEventListener('keydown', listener, true);
+      window.removeEventListener('mousedown', keepFocusOffButtons);
+    };
   }, [isFocused]);
 }

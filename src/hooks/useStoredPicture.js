@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { open } from '../services/pictureFiles';
 
 /** Opens a stored picture: `uri` once it can be shown, `isMissing` when it is gone or `onError` was called. */
@@ -19,6 +19,6 @@ export function useStoredPicture(imageUri) {
   return {
     uri: isCurrent ? opened.uri : null,
     isMissing: isCurrent && opened.uri === null,
-    onError: () => setOpened({ imageUri, uri: null }),
+    onError: useCallback(() => setOpened({ imageUri, uri: null }), [imageUri]),
   };
 }

@@ -1,3 +1,4 @@
+import { Screen } from '../components/Screen';
 import { Sitting } from '../components/sitting/Sitting';
 import { SittingEnd } from '../components/sitting/SittingEnd';
 import { SORT_QUEUE } from '../domain/queue';
@@ -8,5 +9,9 @@ function SortSummary(props) {
 }
 
 export function SortScreen() {
-  return <Sitting title={t('sort.title')} queue={SORT_QUEUE} asksRecall={false} Summary={SortSummary} />;
+  return (
+    <Screen>
+      <Sitting title={t('sort.title')} queue={SORT_QUEUE} asksRecall={false} Summary={SortSummary} />
+    </Screen>
+  );
 }

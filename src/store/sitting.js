@@ -25,6 +25,8 @@ export function createSitting({ store, actions, queue, now, elapsed }) {
     rateBefore: achievementRate(store.getState().deck, now()),
   }));
   let isWriting = false;
+  // Outside the state until Reveal, so that a keystroke renders nothing.
+  let typing = '';
 
   /** Applies `changes` and reads the queue again in one update. `card` stays on screen while it is unchanged. */
   function present(card, changes = {}) {
@@ -33,19 +35,23 @@ export function createSitting({ store, actions, queue, now, elapsed }) {
     const moment = now();
     const stored = card && findRecord(deck, card.plantId);
     const held = stored && isSameCard(stored.card, card) ? stored : null;
-    const skipped = peekQueue(queue, deck, moment, state.skippedIds);
-    const behind = held && peekQueue(queue, deck, moment, [...state.skippedIds, card.plantId]);
-    const shown = held ?? skipped.first;
+    const { front, waiting, skippedCount } = peekQueue(queue, deck, moment, state.skippedIds);
+    const shown = held ?? front[0] ?? null;
     const isNewTurn = held ? card !== state.shown?.card : shown !== state.shown;
+    if (isNewTurn) {
+      guard.cancelPresses();
+      typing = '';
+    }
     sitting.setState({
       ...changes,
       ...(isNewTurn && { turn: state.turn + 1, isRevealed: false, typed: '' }),
       deck,
       moment,
       shown,
-      next: held ? behind.first : skipped.second,
-      left: held ? behind.waiting + 1 : skipped.waiting,
-      skippedCount: skipped.passedCount,
+      next: front.find((record) => record !== shown) ?? null,
+      // A held card may have left the queue, as when the clock is set back.
+      left: waiting + (held && !queue.holds(held.card, moment) ? 1 : 0),
+      skippedCount,
     });
   }
 
@@ -75,10 +81,14 @@ export function createSitting({ store, actions, queue, now, elapsed }) {
       if (!isWriting) present(shownCard());
     },
 
-    async reveal(typed = '') {
+    type(text) {
+      typing = text;
+    },
+
+    async reveal() {
       const { shown, isRevealed } = sitting.getState();
       if (shown && !isRevealed)
-        await guard.run(() => sitting.setState({ isRevealed: true, typed, error: null }));
+        await guard.run(() => sitting.setState({ isRevealed: true, typed: typing.trim(), error: null }));
     },
 
     async answer(result) {

@@ -113,6 +113,35 @@ test('Space reveals, 1 and 2 answer and U undoes, except while typing', async ({
   expect(await app.records()).toEqual([betony, aster]);
 });
 
+test('after a click on an answer or on Undo, Space reveals and does not press it again', async ({
+  app,
+  page,
+}) => {
+  await app.open([makeRecord('Aster'), makeRecord('Betony'), makeRecord('Clover')]);
+  await app.tap('Sort new', 'I know it', 'I know it');
+  await page.keyboard.press('Space').then(app.letGuardPass);
+  await expect(page.getByRole('heading', { name: 'Clover' })).toBeVisible();
+  await app.tap('Undo');
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('heading', { name: 'Betony' })).toBeVisible();
+  expect(await stepsOf(app)).toEqual([10, 0, 0]);
+});
+
+test('a name typed for one card is gone on the next, and when Undo brings the card back', async ({
+  app,
+  page,
+}) => {
+  await startReview(app);
+  await app.field('Type the name').fill('Thrift');
+  await app.tap('Reveal', 'I know it');
+  await app.field('Type the name').fill('Bugle');
+  await app.tap('Undo');
+  await expect(app.field('Type the name')).toHaveValue('');
+  expect(await page.content()).not.toContain('Sea aster');
+  await app.tap('Reveal');
+  await expect(page.getByRole('region', { name: 'Answer' })).not.toContainText(/Thrift|Bugle/);
+});
+
 test('a repeating key answers once', async ({ app, page }) => {
   await app.open([makeRecord('Aster'), makeRecord('Betony')]);
   await app.tap('Sort new');

@@ -76,18 +76,15 @@ describe('the queues', () => {
   });
 
   test('pass over skipped plants, and count only those that are waiting', () => {
-    const { first, second, ...counts } = peekQueue(REVIEW_QUEUE, deck, START, ['oldest', 'later', 'deleted']);
-    expect([first.plant.id, second.plant.id, counts]).toEqual([
+    const { front, ...counts } = peekQueue(REVIEW_QUEUE, deck, START, ['oldest', 'later', 'deleted']);
+    expect([front[0].plant.id, front[1].plant.id, counts]).toEqual([
       'tie-older',
       'tie-a',
-      { waiting: 3, passedCount: 1 },
+      { waiting: 3, skippedCount: 1 },
     ]);
   });
 
   test('offer only unsorted plants for sorting', () => {
-    expect(peekQueue(SORT_QUEUE, deck, START, [])).toMatchObject({
-      first: { plant: { id: 'new' } },
-      second: null,
-    });
+    expect(peekQueue(SORT_QUEUE, deck, START, []).front).toMatchObject([{ plant: { id: 'new' } }]);
   });
 });

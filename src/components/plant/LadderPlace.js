@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { isUnsorted, TOP_STEP, WAIT_ON_STEP } from '../../domain/ladder';
@@ -10,7 +11,7 @@ const HEIGHT = 26;
 const RUNGS = WAIT_ON_STEP.map((_, step) => `M${PITCH * step + 4} ${HEIGHT}v${-6 - 2 * step}`);
 
 /** The ladder as rising steps, filled up to the one the card stands on. */
-export function LadderPlace({ card }) {
+export const LadderPlace = memo(function LadderPlace({ card }) {
   if (isUnsorted(card)) return null;
   const { step } = card;
   return (
@@ -27,7 +28,7 @@ export function LadderPlace({ card }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   place: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.s },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { speakName } from '../../services/speech';
@@ -5,9 +6,27 @@ import { row, space } from '../../styles/theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
 
-/** All that is written about a plant. `children` go between its names and its note. */
-export function PlantFacts({ plant, children }) {
-  const { displayName, scientificName, altNames, note, imageCredit } = plant;
+const NOTHING_WRITTEN = { displayName: '', altNames: [] };
+
+const SpeakButton = memo(function SpeakButton({ name }) {
+  return (
+    <Button
+      variant="bare"
+      icon="volume-high"
+      iconOnly
+      label={t('sitting.speak')}
+      onPress={() => speakName(name)}
+      style={styles.speaker}
+    />
+  );
+});
+
+/**
+ * All that is written about a plant. `children` go between its names and its note. With `isConcealed`
+ * the frame is built but holds none of the plant's words.
+ */
+export function PlantFacts({ plant, isConcealed, children }) {
+  const { displayName, scientificName, altNames, note, imageCredit } = isConcealed ? NOTHING_WRITTEN : plant;
   return (
     <View style={styles.facts}>
       <View style={row}>
@@ -18,14 +37,7 @@ export function PlantFacts({ plant, children }) {
           {scientificName && <Text variant="latin">{scientificName}</Text>}
           {altNames.length > 0 && <Text>{t('plant.also', { names: altNames.join(', ') })}</Text>}
         </View>
-        <Button
-          variant="bare"
-          icon="volume-high"
-          iconOnly
-          label={t('sitting.speak')}
-          onPress={() => speakName(displayName)}
-          style={styles.speaker}
-        />
+        <SpeakButton name={plant.displayName} />
       </View>
       {children}
       {note && <Text>{note}</Text>}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { Activity, memo, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useStoredPicture } from '../../hooks/useStoredPicture';
 import { t } from '../../i18n';
@@ -25,26 +25,32 @@ function MissingPicture({ plantId, onSkip }) {
   );
 }
 
-/** A plant's picture, uncropped, which a tap opens full screen. With `isAhead` it loads unseen. */
-export const PlantPicture = memo(function PlantPicture({ plantId, imageUri, isAhead = false, onSkip }) {
-  const { uri, isMissing, onError } = useStoredPicture(imageUri);
+const ZoomButton = memo(function ZoomButton({ uri }) {
   const [isZoomed, setZoomed] = useState(false);
-  if (isMissing) return isAhead ? null : <MissingPicture plantId={plantId} onSkip={onSkip} />;
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('picture.enlarge')}
+        onPress={() => setZoomed(true)}
+        style={(state) => [StyleSheet.absoluteFill, state.pressed && styles.pressed]}
+      />
+      {isZoomed && <ZoomView uri={uri} onClose={() => setZoomed(false)} />}
+    </>
+  );
+});
+
+/** A plant's picture, uncropped, which a tap opens full screen. With `isUnseen` it is loaded but not shown. */
+export const PlantPicture = memo(function PlantPicture({ plantId, imageUri, isUnseen = false, onSkip }) {
+  const { uri, isMissing, onError } = useStoredPicture(imageUri);
+  if (isMissing) return isUnseen ? null : <MissingPicture plantId={plantId} onSkip={onSkip} />;
   if (!uri) return null;
   return (
-    <View aria-hidden={isAhead} style={[StyleSheet.absoluteFill, isAhead && styles.ahead]}>
+    <View aria-hidden={isUnseen} style={[StyleSheet.absoluteFill, isUnseen && styles.unseen]}>
       <Picture uri={uri} fit="contain" label={t('picture.ofPlant')} onError={onError} />
-      {!isAhead && (
-        <Pressable
-          role="button"
-          aria-label={t('picture.enlarge')}
-          // Focus returns here from the full screen view, and Space should then still reveal.
-          dataSet={{ passesSpace: true }}
-          onPress={() => setZoomed(true)}
-          style={(state) => [StyleSheet.absoluteFill, state.pressed && styles.pressed]}
-        />
-      )}
-      {isZoomed && !isAhead && <ZoomView uri={uri} onClose={() => setZoomed(false)} />}
+      <Activity mode={isUnseen ? 'hidden' : 'visible'}>
+        <ZoomButton uri={uri} />
+      </Activity>
     </View>
   );
 });
@@ -56,6 +62,6 @@ export function PictureFrame({ style, children }) {
 const styles = StyleSheet.create({
   frame: { ...centred, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.violetTint },
   missing: { ...centred, flexGrow: 1, gap: space.s, padding: space.m },
-  ahead: { opacity: 0, pointerEvents: 'none' },
+  unseen: { opacity: 0, pointerEvents: 'none' },
   pressed: { backgroundColor: colors.surface, opacity: 0.2 },
 });

@@ -1,94 +1,40 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
-import { previewWait } from '../../domain/ladder';
-import { matchTypedName } from '../../domain/names';
-import { useShortcuts } from '../../hooks/useShortcuts';
-import { t } from '../../i18n';
-import { formatWait } from '../../i18n/time';
+import { Activity, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../styles/theme';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
-import { Field } from '../Field';
-import { Notice } from '../Notice';
-import { LadderPlace } from '../plant/LadderPlace';
-import { PlantFacts } from '../plant/PlantFacts';
+import { Answer } from './Answer';
+import { AnswerButtons } from './AnswerButtons';
+import { Question } from './Question';
 
-const ANSWER_VARIANTS = { dontKnow: 'red', know: 'green' };
+const shownIf = (isShown) => (isShown ? 'visible' : 'hidden');
 
-function Question({ asksRecall, controls }) {
-  const [typed, setTyped] = useState('');
-  const reveal = () => controls.reveal(typed.trim());
-  useShortcuts({ ' ': reveal });
-  return (
-    <>
-      {asksRecall && (
-        <Field
-          hideLabel
-          label={t('review.typeName')}
-          placeholder={t('review.optional')}
-          value={typed}
-          onChangeText={setTyped}
-          onSubmitEditing={reveal}
-          autoCapitalize="none"
-          enterKeyHint="done"
-        />
-      )}
-      <Button
-        variant={asksRecall ? 'filled' : 'outlined'}
-        label={t('sitting.reveal')}
-        guard={controls.guard}
-        onPress={reveal}
-        style={styles.reveal}
-      />
-    </>
-  );
-}
-
-function TypedName({ plant, typed }) {
-  const match = matchTypedName(plant, typed);
-  return <Notice tone={match === 'none' ? 'info' : 'done'} text={t(`review.match.${match}`, { typed })} />;
-}
-
-function Answer({ record: { plant, card }, typed }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(plant.displayName);
-  }, [plant.displayName]);
-  return (
-    <ScrollView role="region" aria-label={t('sitting.answerPanel')} style={styles.answer}>
-      <PlantFacts plant={plant}>
-        {typed !== '' && <TypedName plant={plant} typed={typed} />}
-        <LadderPlace card={card} />
-      </PlantFacts>
-    </ScrollView>
-  );
-}
-
-/** What is under the picture: the question, then the answer. A long answer scrolls and the buttons stay put. */
-export function CardPanel({ state: { shown, isRevealed, typed }, controls, asksRecall, canAnswer }) {
+/**
+ * What is under the picture: the question, then the answer. A long answer scrolls and the buttons stay put.
+ * React builds the hidden side while the learner thinks, so a tap has little left to do.
+ */
+export const CardPanel = memo(function CardPanel({
+  record,
+  turn,
+  isRevealed,
+  typed,
+  controls,
+  asksRecall,
+  canAnswer,
+}) {
   return (
     <View aria-live="polite" style={[styles.panel, isRevealed && styles.revealed]}>
-      {isRevealed ? (
-        <Answer record={shown} typed={typed} />
-      ) : (
-        <Question asksRecall={asksRecall} controls={controls} />
-      )}
-      {canAnswer && (
-        <ButtonRow>
-          {Object.entries(ANSWER_VARIANTS).map(([result, variant]) => (
-            <Button
-              key={result}
-              variant={variant}
-              label={t(`result.${result}`)}
-              hint={t('sitting.nextIn', { wait: formatWait(previewWait(shown.card, result)) })}
-              guard={controls.guard}
-              onPress={() => controls.answer(result)}
-            />
-          ))}
-        </ButtonRow>
-      )}
+      <Activity mode={shownIf(!isRevealed)}>
+        {/* Once hidden, it is already the next card's question. */}
+        <Question turn={isRevealed ? turn + 1 : turn} asksRecall={asksRecall} controls={controls} />
+      </Activity>
+      <Activity mode={shownIf(isRevealed)}>
+        <Answer record={record} isConcealed={!isRevealed} typed={typed} />
+      </Activity>
+      <Activity mode={shownIf(canAnswer)}>
+        <AnswerButtons card={record.card} controls={controls} />
+      </Activity>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { gap: space.m, padding: space.l },
@@ -101,6 +47,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: '0 -6px 10px -4px rgba(29, 16, 34, 0.14)',
   },
-  reveal: { minHeight: 56 },
-  answer: { flexGrow: 0 },
 });
