@@ -1,20 +1,15 @@
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
-import { formatMoment } from '../../i18n/time';
 import { colors, radius, row, space } from '../../styles/theme';
 import { Text } from '../Text';
+import { NextQuestion } from './NextQuestion';
 import { RateRing } from './RateRing';
 
 // The longest word beside the ring. With less room than it needs, the words go under the ring.
 const WORD_WIDTH = 126;
 
-function nextQuestionText({ due, nextDue }, now) {
-  if (!nextDue) return t('home.nextNow');
-  return t(due > 0 ? 'home.nextNowAndAt' : 'home.nextAt', { time: formatMoment(nextDue, now) });
-}
-
 export function RateCard({ summary, now }) {
-  const { rate, sorted, remembered, unsorted } = summary;
+  const { rate, sorted, remembered, unsorted, due, nextDue } = summary;
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.card}>
@@ -43,11 +38,7 @@ export function RateCard({ summary, now }) {
           ))}
         </View>
       )}
-      {sorted > 0 && (
-        <Text variant="label" style={[styles.white, styles.next]}>
-          {nextQuestionText(summary, now)}
-        </Text>
-      )}
+      {sorted > 0 && <NextQuestion due={due} nextDue={nextDue} now={now} />}
     </View>
   );
 }
@@ -65,5 +56,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.violetDeep,
   },
-  next: { textAlign: 'center' },
 });
