@@ -1,23 +1,26 @@
 import { loadAsync } from 'expo-font';
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect } from 'react';
+import { create, useStore } from 'zustand';
 import { hideSplash } from '../services/splash';
 import { onOtherTabWrite } from '../services/tabs';
 import { actions, store } from '../store';
 import { FONT_FILES } from '../styles/fonts';
 
-/** Loads the fonts and the deck side by side: 'loading', then 'ready' or 'failed'. */
-export function useStartup() {
-  const [areFontsSettled, setFontsSettled] = useState(false);
-  const storeStatus = useStore(store, (state) => state.status);
-  const status = areFontsSettled ? storeStatus : 'loading';
+const useFontsSettled = create(() => false);
 
-  useEffect(() => {
-    // A font that fails to load is no reason to keep the learner from their deck.
-    Promise.allSettled([loadAsync(FONT_FILES)]).then(() => setFontsSettled(true));
-    actions.load();
-    return onOtherTabWrite(actions.followKey);
-  }, []);
+/** Asks for the fonts and the deck. Called before the first render, so that they arrive while it runs. */
+export function beginStartup() {
+  // A font that fails to load is no reason to keep the learner from their deck.
+  Promise.allSettled([loadAsync(FONT_FILES)]).then(() => useFontsSettled.setState(true));
+  actions.load();
+}
+
+/** 'loading' until the fonts and the deck are there, then 'ready' or 'failed'. */
+export function useStartup() {
+  const storeStatus = useStore(store, (state) => state.status);
+  const status = useFontsSettled() ? storeStatus : 'loading';
+
+  useEffect(() => onOtherTabWrite(actions.followKey), []);
 
   useEffect(() => {
     if (status !== 'loading') hideSplash();

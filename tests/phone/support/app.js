@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
 import App from '../../../App';
 import { GUARD_MS } from '../../../src/domain/tapGuard';
+import { beginStartup } from '../../../src/hooks/useStartup';
 import { store } from '../../../src/store';
 import { encode, plantKey, SETTINGS_KEY } from '../../../src/store/format';
 import { phone } from './phone';
@@ -29,6 +30,7 @@ export async function quit() {
 export async function launch() {
   await quit();
   store.setState(store.getInitialState(), true);
+  beginStartup();
   running = await render(<App />);
   await wait();
 }

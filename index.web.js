@@ -1,0 +1,10 @@
+/* eslint-disable import/no-duplicates -- a named import runs only when used, and import() needs Expo set up */
+import 'expo';
+import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
+import { beginStartup } from './src/hooks/useStartup';
+
+// The screens are a second file, which the browser fetches and parses while React, the fonts and the deck load.
+const app = import('./App');
+beginStartup();
+registerRootComponent(lazy(() => app));
