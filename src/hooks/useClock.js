@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useReducer } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 import { nextDueAt } from '../domain/deck';
 import { now } from '../services/clock';
 import { useForeground } from './useForeground';
@@ -16,8 +16,14 @@ export function timeUntilNextLook(deck, moment, periodMs = MINUTE_MS) {
 export function useClock(deck, periodMs) {
   const isFocused = useIsFocused();
   const [ticks, tick] = useReducer((count) => count + 1, 0);
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused !== wasFocused) {
+    setWasFocused(isFocused);
+    // Not on leaving: that would redraw a list or a chart while the next screen opens.
+    if (isFocused) tick();
+  }
   // eslint-disable-next-line react-hooks/exhaustive-deps -- these are the occasions to read the clock
-  const moment = useMemo(() => now(), [ticks, deck, isFocused]);
+  const moment = useMemo(() => now(), [ticks, deck]);
 
   useForeground(tick);
   useEffect(() => {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
 import { ListRow } from '../components/ListRow';
@@ -76,7 +75,7 @@ function SpeciesSearch({ onChoose }) {
 }
 
 export function AddPlantScreen({ navigation }) {
-  const refusal = checkRoom(useStore(store));
+  const [refusal] = useState(() => checkRoom(store.getState()));
   return (
     <Screen>
       <Header title={t('common.addPlant')} />

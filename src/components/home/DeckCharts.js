@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-chart-kit/v2';
+import { shallow } from 'zustand/shallow';
 import { TOP_STEP, WAIT_ON_STEP } from '../../domain/ladder';
 import { forecastRates } from '../../domain/rate';
 import { formatRate, t } from '../../i18n';
@@ -40,7 +41,9 @@ function ChartBox({ height, label, children: renderChart }) {
   );
 }
 
-function Forecast({ rates }) {
+const hasSameRates = (before, after) => shallow(before.rates, after.rates);
+
+const Forecast = memo(function Forecast({ rates }) {
   const { 0: now, 1: day1, 7: day7, 14: day14, 30: day30 } = rates;
   const dayLabel = (day) => (day === 0 ? t('forecast.now') : t('forecast.day', { day }));
   return (
@@ -68,7 +71,7 @@ function Forecast({ rates }) {
       <Text variant="small">{t('forecast.explanation')}</Text>
     </Section>
   );
-}
+}, hasSameRates);
 
 const Ladder = memo(function Ladder({ stepCounts }) {
   const rungName = (step) => (step === TOP_STEP ? t('state.known') : formatWait(WAIT_ON_STEP[step]));
