@@ -1,3 +1,4 @@
+import { FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { discard, newFile } from './temporaryFiles';
 
@@ -6,7 +7,15 @@ export async function create(fileName) {
   const file = newFile('exports', fileName, { replacingOthers: true });
   file.create();
   return {
-    append: (text) => file.write(text, { append: true }),
+    // Through a handle, because on iOS File.write meets a full disk with an exception that cannot be caught.
+    async append(text) {
+      const handle = file.open(FileMode.Append);
+      try {
+        await handle.writeBytes(new TextEncoder().encode(text));
+      } finally {
+        handle.close();
+      }
+    },
     share: () => shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' }),
     discard: () => discard(file.uri),
   };

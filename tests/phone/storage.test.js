@@ -5,6 +5,7 @@ import { MAX_PLANTS } from '../../src/config/limits';
 import * as rate from '../../src/domain/rate';
 import { store } from '../../src/store';
 import { answersOf } from '../../src/store/history';
+import { deferred } from '../logic/support/memoryDevice';
 import { makeRecord } from '../support/records';
 import { control, filesUnder, install, launch, quit, storedRecords, tap, tapText, wait } from './support/app';
 import { phone } from './support/phone';
@@ -114,4 +115,21 @@ test('every screen keeps clear of the notch and the home bar', async () => {
   expectInside(control('Add manually'));
   await tap('Add manually');
   expectInside(control('Save'));
+});
+
+test('an export goes on when Settings is left, and holds back a second export and Erase', async () => {
+  install([daisy]);
+  await launch();
+  const reading = deferred();
+  const slowRead = jest.spyOn(File.prototype, 'base64').mockReturnValue(reading.promise);
+  await tap('Settings', 'Export deck', 'Back', 'Settings');
+  expect(control('Export deck')).toBeDisabled();
+  expect(control('Erase all data')).toBeDisabled();
+  reading.resolve('AAAA');
+  slowRead.mockRestore();
+  await wait();
+  expect(screen.getByText('The export holds 1 plant.')).toBeOnTheScreen();
+  expect(phone.shared.map(({ text }) => JSON.parse(text).images)).toEqual([
+    { [daisy.plant.imageUri]: 'AAAA' },
+  ]);
 });
