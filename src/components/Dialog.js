@@ -11,6 +11,7 @@ export function Dialog({ title, message, confirm, cancelLabel = t('common.cancel
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onCancel}
     >

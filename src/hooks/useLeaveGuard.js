@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -6,7 +6,15 @@ import { Platform } from 'react-native';
 export function useLeaveGuard(hasChanges) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
-  usePreventRemove(hasChanges, ({ data }) => setHeldAction(data.action));
+  const route = useRoute();
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    const { routes, index } = navigation.getState();
+    const screensAbove = index - routes.findIndex(({ key }) => key === route.key);
+    // A reminder can open Review over the form, and a covered screen cannot ask.
+    if (screensAbove > 0) navigation.pop(screensAbove);
+    else setHeldAction(data.action);
+  });
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !hasChanges) return undefined;

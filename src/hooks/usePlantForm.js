@@ -73,6 +73,6 @@ export function usePlantForm({ plantId, species, recovered }) {
     duplicate,
     cancelDuplicate: () => setDuplicate(null),
     isSaved,
-    hasChanges: !isSaved && (hasNewText || hasOwnPicture),
+    hasChanges: !isSaved && (hasNewText || hasOwnPicture || saving.isBusy),
   };
 }

@@ -48,12 +48,12 @@ export function createPictureDraft({ resize, discard, fetchImage }) {
 
     showError: (error) => draft.setState({ error }),
 
-    /** Waits for a picture that is on its way. `hasFailed` says that it did not arrive. */
+    /** Waits for a picture that is on its way. `hasFailed` says that it did not arrive, or was abandoned. */
     async settled() {
       const wasBusy = draft.getState().isBusy;
       while (newestChoice && draft.getState().isBusy) await newestChoice;
       const { picture, error } = draft.getState();
-      return { picture, hasFailed: wasBusy && error !== null };
+      return { picture, hasFailed: wasBusy && (error !== null || newestChoice === null) };
     },
 
     abandon() {

@@ -50,3 +50,11 @@ test('a form abandoned during a download leaves no file', async () => {
   await settle();
   expect([...draft.files]).toEqual([]);
 });
+
+test('Save does not go on after the form was discarded', async () => {
+  const draft = startDraft();
+  const saving = draft.settled();
+  draft.abandon();
+  draft.download.resolve('download');
+  expect(await saving).toEqual({ picture: null, hasFailed: true });
+});

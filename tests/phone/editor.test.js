@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { deferred } from '../logic/support/memoryDevice';
 import { makeRecord } from '../support/records';
 import { OPEN_PHOTOS, photo, photosReply, VIOLAS } from '../support/taxa';
 import { control, filesUnder, install, launch, storedRecords, tap, tapText, type, wait } from './support/app';
@@ -39,6 +40,9 @@ test.each([
   await openBlankEditor();
   await tap(refused);
   expect(screen.getByText(note)).toBeOnTheScreen();
+  Linking.openSettings.mockClear();
+  await tap('Open phone settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   await tap(other, 'Save');
   expect(storedRecords()).toHaveLength(1);
 });
@@ -76,6 +80,9 @@ test('a reference photo is downloaded once and kept with its credit', async () =
     imageCredit: expect.stringContaining('Test photo 1'),
   });
   expect(await Promise.all(allFiles().map((file) => file.json()))).toEqual([{ width: 1024, height: 768 }]);
+  await tapText('Sweet violet');
+  await fireEvent.press(screen.getByRole('link'));
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://www.inaturalist.org/taxa/1');
 });
 
 test('a failed download keeps the form and leaves no partial file', async () => {
@@ -83,6 +90,16 @@ test('a failed download keeps the form and leaves no partial file', async () => 
   await chooseSweetViolet();
   expect(screen.getByText(/could not be downloaded/)).toBeOnTheScreen();
   expect([screen.getByLabelText('Display name').props.value, allFiles()]).toEqual(['Sweet violet', []]);
+});
+
+test('leaving while Save waits for the photo asks first, and the plant is saved when it arrives', async () => {
+  const download = deferred();
+  phone.onDownload = () => download.promise;
+  await chooseSweetViolet();
+  await tap('Save', 'Back', 'Keep editing');
+  download.resolve({ width: 1024, height: 768 });
+  await wait();
+  expect(screen.getByText('1 plant')).toBeOnTheScreen();
 });
 
 test('leaving an edited form asks first, and an abandoned one leaves no file', async () => {

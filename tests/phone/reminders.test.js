@@ -1,7 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DAY, HOUR, makeRecord, minutesAfter, START } from '../support/records';
-import { control, install, launch, pendingReminders, setAppState, tap, tapText, wait } from './support/app';
+import {
+  control,
+  install,
+  launch,
+  pendingReminders,
+  setAppState,
+  tap,
+  tapText,
+  type,
+  wait,
+} from './support/app';
 import { phone } from './support/phone';
 
 // START is 11:00 in Paris, and times without an offset are Paris time.
@@ -119,6 +129,19 @@ describe('tapping the notification opens Review', () => {
       phone.modules.ExpoNotificationsEmitter.emit('onDidReceiveNotificationResponse', response),
     );
     expect(control('Reveal')).toBeOnTheScreen();
+  });
+
+  test('over an unsaved form, to which leaving Review returns', async () => {
+    install([dueIn(0)], ON);
+    await launch();
+    await tap('Add plant', 'Add manually');
+    await type('Display name', 'Bugle');
+    await act(async () =>
+      phone.modules.ExpoNotificationsEmitter.emit('onDidReceiveNotificationResponse', response),
+    );
+    await tap('Reveal', 'I know it', 'Back to Home');
+    expect(screen.getByLabelText('Display name').props.value).toBe('Bugle');
+    expect(screen.queryByText('Keep editing')).toBeNull();
   });
 
   test('when it starts the app, and only that once', async () => {
