@@ -32,17 +32,21 @@ function searchWithTypos(records, key) {
   return new Fuse(candidates, FUZZY_OPTIONS).search(key).map(({ item }) => item.record);
 }
 
-/** Plants with a name that starts with the query, then those that contain it; failing both, near misses. */
+/**
+ * Plants with a name that starts with the query, then those that contain it, then those that have all its
+ * words in any order. Failing these, near misses.
+ */
 export function searchRecords(records, query) {
   const key = looseKey(query);
   if (key === '') return records;
   const prefix = `\n${key}`;
-  const starting = [];
-  const containing = [];
+  const words = query.split(/\s+/).map(looseKey).filter(Boolean);
+  const [starting, containing, scattered] = [[], [], []];
   for (const record of records) {
     const text = searchTextOf(record.plant);
     if (text.includes(key)) (text.includes(prefix) ? starting : containing).push(record);
+    else if (words.length > 1 && words.every((word) => text.includes(word))) scattered.push(record);
   }
-  const found = starting.concat(containing);
+  const found = starting.concat(containing, scattered);
   return found.length > 0 || key.length > LONGEST_FUZZY_QUERY ? found : searchWithTypos(records, key);
 }

@@ -59,7 +59,7 @@ test('a long deck is virtualised, and search finds names as people type them', a
     await expect(app.row('Unsorted')).toHaveText([`${names[index]}Unsorted`]);
   }
   await app.field('Search deck').fill('sedge');
-  await page.mouse.wheel(0, 1500);
+  await app.row('Unsorted').last().scrollIntoViewIfNeeded();
   await app.field('Search deck').fill('sedge 9');
   await expect(app.row('Sedge 99')).toBeInViewport();
 });

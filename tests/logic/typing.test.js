@@ -56,11 +56,14 @@ describe('duplicate names', () => {
   const deck = buildDeck([
     makeRecord('Érable à sucre', { id: 'maple' }),
     makeRecord('Weißdorn', { id: 'hawthorn' }),
+    makeRecord("Colt's-foot", { id: 'coltsfoot' }),
   ]);
 
   test.each([
     ['e\u0301rable  À SUCRE', 'maple'],
     ['WEISSDORN', 'hawthorn'],
+    ['WEIẞDORN', 'hawthorn'],
+    ['Colt’s-foot', 'coltsfoot'],
     ['Ｗｅｉßｄｏｒｎ', 'hawthorn'],
     ['Érable', undefined],
   ])('%s is a duplicate of %s', (name, id) => {
@@ -74,7 +77,7 @@ describe('duplicate names', () => {
 
 describe('a typed name', () => {
   const { plant } = makeRecord("Colt's-foot", {
-    altNames: ['フキタンポポ', 'Pas-d’âne'],
+    altNames: ['フキタンポポ', 'Pas-d’âne', 'Coughwort (old)', '\u06a9اسن\u06cc'],
     scientificName: 'Mentha ×piperita',
   });
 
@@ -84,6 +87,9 @@ describe('a typed name', () => {
     ['ふきたんぽぽ', 'alternative'],
     ['ﾌｷﾀﾝﾎﾟﾎﾟ', 'alternative'],
     ["pas d'ane", 'alternative'],
+    ['ふきたんぽぽ。', 'alternative'],
+    ['coughwort old', 'alternative'],
+    ['\u0643اسن\u064a', 'alternative'],
     ['mentha x piperita', 'scientific'],
     ['ふきたんほほ', 'none'],
     ['colt', 'none'],
@@ -104,7 +110,7 @@ describe('deck search', () => {
     makeRecord('Gladiolus'),
     makeRecord('Dog rose'),
     makeRecord('Rosebay', { altNames: ['Fireweed'] }),
-    ...['ツユクサ', 'Érable', "Colt's-foot"].map((name) => makeRecord(name)),
+    ...['ツユクサ', 'Érable', "Colt's-foot", 'White dead-nettle', '민들레'].map((name) => makeRecord(name)),
     ...Array.from({ length: 500 }, (_, index) => makeRecord(`Fir ${index}`)),
   ];
 
@@ -114,6 +120,9 @@ describe('deck search', () => {
     ['colt’s', ["Colt's-foot"]],
     ['viola', ['Sweet violet']],
     ['rose', ['Rosebay', 'Dog rose']],
+    ['white nettle', ['White dead-nettle']],
+    ['rose dog', ['Dog rose']],
+    ['민드', ['민들레']],
     ['firweed', ['Rosebay']],
     ['gladoilus', ['Gladiolus']],
     ['.*(', []],
