@@ -5,28 +5,26 @@ import { t } from './index';
 
 const MINUTES_IN_HOUR = 60;
 const MINUTES_IN_DAY = 1440;
+const MINUTE_MS = 60_000;
 
-// Making a formatter is slow on a phone, but each is tied to the time zone it was made in.
-function formatter(optionsOf) {
-  const byOffset = new Map();
-  return (moment) => {
-    const date = new Date(moment);
-    const offset = date.getTimezoneOffset();
-    if (!byOffset.has(offset)) byOffset.set(offset, new Intl.DateTimeFormat(undefined, optionsOf()));
-    return byOffset.get(offset).format(date);
-  };
+// Making a formatter is slow on a phone, so each is kept. It would also keep the time zone it was made in,
+// so it works in UTC on a shifted time.
+const formatters = new Map();
+
+function format(moment, options) {
+  const key = JSON.stringify(options);
+  if (!formatters.has(key))
+    formatters.set(key, new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }));
+  const date = new Date(moment);
+  return formatters.get(key).format(date - date.getTimezoneOffset() * MINUTE_MS);
 }
 
 const deviceHourCycle = () => ({ true: 'h23', false: 'h12' })[getCalendars()[0].uses24hourClock];
 
-export const formatTime = formatter(() => ({
-  hour: 'numeric',
-  minute: '2-digit',
-  hourCycle: deviceHourCycle(),
-}));
-export const formatDate = formatter(() => ({ day: 'numeric', month: 'short', year: 'numeric' }));
-
-const formatDayAndMonth = formatter(() => ({ day: 'numeric', month: 'short' }));
+export const formatTime = (moment) =>
+  format(moment, { hour: 'numeric', minute: '2-digit', hourCycle: deviceHourCycle() });
+export const formatDate = (moment) => format(moment, { day: 'numeric', month: 'short', year: 'numeric' });
+const formatDayAndMonth = (moment) => format(moment, { day: 'numeric', month: 'short' });
 
 /** What follows "at": "14:05", "14:05 tomorrow" or "14:05 on 6 Apr". */
 export function formatMoment(moment, now) {

@@ -77,3 +77,14 @@ test('Home draws its charts at the width it is given', async () => {
   expect(screen.getByLabelText(/^Forecast with no review: 100% now, 0% in 1 day/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/1 hour: 1, 5 minutes: 0$/)).toBeOnTheScreen();
 });
+
+test('times follow a move to another time zone, and the switch to a 12-hour clock', async () => {
+  install([makeRecord('Daisy', { step: 1, dueIn: HOUR })]);
+  await launch();
+  expect(screen.getByText('Next question at 12:00')).toBeOnTheScreen();
+  const inLondon = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-60);
+  phone.uses24hourClock = false;
+  await setAppState('active');
+  inLondon.mockRestore();
+  expect(screen.getByText(/^Next question at 11:00\sAM$/i)).toBeOnTheScreen();
+});

@@ -1,10 +1,17 @@
+import { useEffect, useRef } from 'react';
 import { unstable_createElement as createElement } from 'react-native-web';
 import { typography } from '../../styles/typography';
 import { fieldBox } from '../Field';
 
 /** The browser's time input. It reports no value while half typed, so it keeps its own until it is left. */
 export function TimeInput({ label, value, onChange }) {
+  const input = useRef(null);
+  useEffect(() => {
+    if (document.activeElement !== input.current) input.current.value = value;
+  }, [value]);
+
   return createElement('input', {
+    ref: input,
     type: 'time',
     'aria-label': label,
     defaultValue: value,

@@ -15,6 +15,7 @@ export function resetPhone() {
     scheduled: new Map(),
     lastResponse: null,
     shared: [],
+    uses24hourClock: true,
     spoken: [],
     downloads: [],
     onDownload: async () => ({ width: 1024, height: 768 }),

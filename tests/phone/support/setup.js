@@ -34,7 +34,7 @@ const FAKES = {
   },
   ExpoLocalization: {
     getLocales: () => [{ languageCode: 'fr' }],
-    getCalendars: () => [{ uses24hourClock: true }],
+    getCalendars: () => [{ uses24hourClock: phone.uses24hourClock }],
   },
 };
 
