@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { createINaturalist } from '../../src/services/species/iNaturalist';
+import { createINaturalist, localeOf } from '../../src/services/species/iNaturalist';
 import { plantsOf } from '../../src/services/species/taxon';
 import { OPEN_PHOTOS, photo, photosReply, taxon, VIOLAS } from '../support/taxa';
 
@@ -84,3 +84,16 @@ test('a download that hangs is given up', async () => {
   jest.runAllTimers();
   await expect(fetching).rejects.toThrow('aborted');
 });
+
+test.each([
+  ['zh', 'Hans', 'HK', 'zh-CN'],
+  ['zh', null, 'CN', 'zh-CN'],
+  ['zh', 'Hant', 'US', 'zh'],
+  ['zh', null, 'TW', 'zh'],
+  ['fr', null, 'CA', 'fr'],
+])(
+  'language %s, script %s, region %s asks for names in %s',
+  (languageCode, languageScriptCode, languageRegionCode, locale) => {
+    expect(localeOf({ languageCode, languageScriptCode, languageRegionCode })).toBe(locale);
+  },
+);

@@ -9,6 +9,14 @@ const FILTER = {
   rank: 'genus,genushybrid,species,hybrid,subspecies,variety,form',
 };
 
+/** The service's name for a device locale. Its plain "zh" is Traditional Chinese. */
+export function localeOf({ languageCode, languageScriptCode, languageRegionCode }) {
+  const isTraditional = languageScriptCode
+    ? languageScriptCode === 'Hant'
+    : ['TW', 'HK', 'MO'].includes(languageRegionCode);
+  return languageCode === 'zh' && !isTraditional ? 'zh-CN' : languageCode;
+}
+
 export function createINaturalist({ baseURL, headers, locale, download }) {
   const http = create({ baseURL, headers, timeout: SEARCH_TIMEOUT_MS });
   return {

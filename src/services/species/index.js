@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { SPECIES_API_URL, USER_AGENT } from '../../config/species';
 import { download } from '../temporaryFiles';
-import { createINaturalist } from './iNaturalist';
+import { createINaturalist, localeOf } from './iNaturalist';
 
 /**
  * search(query, signal)    -> [{ sourceId, name, scientificName, thumbnailUrl, imageUrl, credit }]
@@ -17,6 +17,6 @@ export const SpeciesReference =
         baseURL: SPECIES_API_URL,
         // A browser does not let a page set this header.
         headers: Platform.OS === 'web' ? {} : { 'User-Agent': USER_AGENT },
-        locale: getLocales()[0].languageCode,
+        locale: localeOf(getLocales()[0]),
         download,
       });
