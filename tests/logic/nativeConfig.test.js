@@ -51,6 +51,14 @@ describe('Android', () => {
     expect(blocked).toEqual(expect.arrayContaining(names));
   });
 
+  test('stays light and left to right, whatever the phone is set to', () => {
+    expect(android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
+    expect(android.strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
+      _: 'light',
+    });
+  });
+
   test('raises the database limit', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
