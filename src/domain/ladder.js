@@ -2,8 +2,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { AppError } from './AppError';
 
-export const RELEARN = 5;
-export const STEPS = [60, 1440, 2880, 5760, 8640, 11520, 14400, 21600, 43200, 129600];
+const RELEARN = 5;
+const STEPS = [60, 1440, 2880, 5760, 8640, 11520, 14400, 21600, 43200, 129600];
 export const TOP_STEP = STEPS.length;
 
 /** Minutes a card waits after arriving on each step, from 0 to TOP_STEP. */

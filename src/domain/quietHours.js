@@ -1,13 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
-
-const twoDigits = (number) => String(number).padStart(2, '0');
 
 export const isClockTime = (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 
 /** The local time of day as "HH:MM", which sorts as text. */
-export const clockTimeOf = (date) => `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+export const clockTimeOf = (date) => lightFormat(date, 'HH:mm');
 
 export function atClockTime(day, clockTime) {
   const [hours, minutes] = clockTime.split(':').map(Number);

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { countDue, nextDueAt } from './deck';
 import { TOP_STEP } from './ladder';
 
-export const FORECAST_DAYS = 30;
+const FORECAST_DAYS = 30;
 
 /** The percentage of sorted cards that are not due, or null when none is sorted. */
 export function achievementRate(deck, now) {

@@ -1,6 +1,5 @@
 import { MAX_PLANTS } from '../config/limits';
 import { AppError } from '../domain/AppError';
-import { findRecord } from '../domain/deck';
 import { newCard } from '../domain/ladder';
 import { pictureUri, plantIdOfPicture } from './format';
 
@@ -52,8 +51,7 @@ export function createPlantActions({ store, records, pictures, now, newId }) {
     },
 
     async deletePlant(id) {
-      const stored = await records.readForChange(id, { mayBeMissing: true });
-      const record = stored ?? findRecord(store.getState().deck, id);
+      const record = await records.readForChange(id, { mayBeMissing: true });
       await records.remove(id);
       if (record) await dropPictureIfUnused(record.plant.imageUri);
     },
