@@ -12,7 +12,10 @@ import { useDeck } from '../hooks/useDeck';
 import { t } from '../i18n';
 import { styles } from '../styles/ListScreen.style';
 
-const idOf = ({ plant }) => plant.id;
+const ROWS_IN_VIEW = 9;
+
+// A search then refills the rows that are there, which is cheaper than making new ones.
+const byPosition = (_record, index) => String(index);
 
 export function DeckScreen({ navigation }) {
   const deck = useDeck();
@@ -59,12 +62,13 @@ export function DeckScreen({ navigation }) {
       <FlatList
         ref={list}
         data={found}
-        keyExtractor={idOf}
+        keyExtractor={byPosition}
         renderItem={renderRow}
         ListEmptyComponent={
           <Text style={styles.empty}>{t(records.length > 0 ? 'deck.noMatches' : 'home.empty')}</Text>
         }
-        initialNumToRender={9}
+        initialNumToRender={ROWS_IN_VIEW}
+        maxToRenderPerBatch={3}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
       />
