@@ -14,6 +14,8 @@ import { Text } from '../Text';
 const LABEL_SIZE = 12;
 const MAX_LABEL_SCALE = 1.5;
 const DAYS_PER_LABEL = 15;
+// The longest bar's count goes beside it.
+const ROOM_FOR_COUNT = 1.25;
 
 /** Gives a chart the width it has and the app's theme. Screen readers get `label` in its place. */
 function ChartBox({ height, label, children: renderChart }) {
@@ -86,9 +88,11 @@ const Ladder = memo(function Ladder({ stepCounts }) {
             data={topFirst}
             xKey="rung"
             yKey="plants"
+            yDomain={[0, Math.max(...stepCounts) * ROOM_FOR_COUNT]}
             orientation="horizontal"
             showValuesOnTopOfBars
             showHorizontalGridLines={false}
+            showXAxisLabels={false}
             labelStrategy="show"
           />
         )}
