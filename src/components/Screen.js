@@ -19,8 +19,11 @@ export function Screen({ isForm, children }) {
       enabled={!(isForm && Platform.OS === 'ios')}
       style={styles.page}
     >
-      <View style={[styles.circle, styles.upperCircle]} />
-      <View style={[styles.circle, styles.lowerCircle]} />
+      {/* Clipped on their own, or a browser could scroll the page sideways to them. */}
+      <View style={[StyleSheet.absoluteFill, styles.clipped]}>
+        <View style={[styles.circle, styles.upperCircle]} />
+        <View style={[styles.circle, styles.lowerCircle]} />
+      </View>
       <View
         style={[
           styles.fill,
@@ -67,6 +70,7 @@ export function ScrollBody({ contentStyle, ...props }) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   fill: { flex: 1 },
+  clipped: { overflow: 'hidden' },
   circle: { position: 'absolute', aspectRatio: 1, borderRadius: 999, backgroundColor: colors.violetHaze },
   upperCircle: { width: 280, top: -110, right: -90 },
   lowerCircle: { width: 340, bottom: -60, left: -170 },

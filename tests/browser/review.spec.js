@@ -178,6 +178,13 @@ test('the only card, missed, comes back by itself after 5 minutes with its name 
   expect(await page.content()).not.toContain('Betony');
 });
 
+test('the clock set forward during the countdown brings the card back at once', async ({ app }) => {
+  await startReview(app, [betony]);
+  await app.tap('Reveal', "I don't know");
+  await app.setTime(minutesAfter(6));
+  await expect(app.button('Reveal')).toBeVisible();
+});
+
 test('the progress bar follows cards that join', async ({ app, page }) => {
   await startReview(app, [aster, betony, makeRecord('Clover', { step: 1, dueIn: 2 })]);
   await app.tap('Reveal', 'I know it');

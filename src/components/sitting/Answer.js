@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { matchTypedName } from '../../domain/names';
 import { t } from '../../i18n';
@@ -12,12 +12,23 @@ function TypedName({ plant, typed }) {
 }
 
 export function Answer({ record: { plant, card }, isConcealed, typed }) {
+  const scroller = useRef(null);
   useEffect(() => {
-    if (!isConcealed) AccessibilityInfo.announceForAccessibility(plant.displayName);
+    if (isConcealed) return;
+    AccessibilityInfo.announceForAccessibility(plant.displayName);
+    // A long note may be cut between two lines, with no other sign that it goes on.
+    scroller.current.flashScrollIndicators();
   }, [isConcealed, plant.displayName]);
   return (
     // A new one for each plant, so that it starts scrolled to the name.
-    <ScrollView key={plant.id} role="region" aria-label={t('sitting.answerPanel')} style={styles.answer}>
+    <ScrollView
+      key={plant.id}
+      ref={scroller}
+      persistentScrollbar
+      role="region"
+      aria-label={t('sitting.answerPanel')}
+      style={styles.answer}
+    >
       <PlantFacts plant={plant} isConcealed={isConcealed}>
         {typed !== '' && <TypedName plant={plant} typed={typed} />}
         <LadderPlace card={card} />

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findRecord, nextDueAt } from '../../domain/deck';
 import { achievementRate } from '../../domain/rate';
@@ -11,8 +12,12 @@ import { SittingEnd } from './SittingEnd';
 
 const COUNTDOWN_FROM_MS = 10 * 60_000;
 
-function Countdown({ deck, until }) {
+function Countdown({ deck, until, onEnd }) {
   const remaining = until - useClock(deck, 1000);
+  // The sitting's own timer does not notice the device's clock being set forward.
+  useEffect(() => {
+    if (remaining <= 0) onEnd();
+  }, [remaining, onEnd]);
   return (
     <Text role="timer" variant="strong" color={colors.orangeText} style={styles.countdown}>
       {t('review.countdown', { countdown: formatCountdown(Math.max(0, remaining)) })}
@@ -45,18 +50,23 @@ function missedPlants({ answers, deck }) {
   return [...ids].flatMap((id) => findRecord(deck, id)?.plant ?? []);
 }
 
-export function ReviewSummary({ state, guard }) {
+export function ReviewSummary({ state, controls }) {
   const { deck, moment, answers, rateBefore } = state;
   const nextDue = nextDueAt(deck, moment);
   const missed = missedPlants(state);
   return (
     <SittingEnd
       state={state}
-      guard={guard}
+      controls={controls}
       heading={
         nextDue ? t('review.caughtUpUntil', { time: formatMoment(nextDue, moment) }) : t('review.caughtUp')
       }
-      below={nextDue && nextDue - moment <= COUNTDOWN_FROM_MS && <Countdown deck={deck} until={nextDue} />}
+      below={
+        nextDue &&
+        nextDue - moment <= COUNTDOWN_FROM_MS && (
+          <Countdown deck={deck} until={nextDue} onEnd={controls.refresh} />
+        )
+      }
       missLabel={t('review.missed')}
       plants={missed}
     >

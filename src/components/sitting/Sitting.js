@@ -80,7 +80,7 @@ export function Sitting({ title, queue, asksRecall, Summary }) {
           />
         </>
       ) : (
-        <Summary state={state} guard={controls.guard} />
+        <Summary state={state} controls={controls} />
       )}
     </>
   );

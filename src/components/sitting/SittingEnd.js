@@ -38,7 +38,7 @@ function renderPlant({ item: plant }) {
 /** The end of a sitting: a heading, the two counts, `children`, then `plants` with their pictures. */
 export function SittingEnd({
   state: { answers, skippedCount },
-  guard,
+  controls: { guard },
   heading,
   below,
   missLabel,
