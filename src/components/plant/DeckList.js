@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { newestFirst } from '../../domain/deck';
 import { prepareSearch, searchRecords } from '../../domain/search';
@@ -8,24 +8,14 @@ import { Field } from '../Field';
 import { Text } from '../Text';
 import { DeckRow } from './DeckRow';
 
-const ROWS_IN_VIEW = 9;
-
 // A search then refills the rows that are there, which is cheaper than making new ones.
 const byPosition = (_record, index) => String(index);
-
-/** `records`, of which those out of view catch up a moment later, so that a keystroke does not wait for them. */
-function useTopFirst(records) {
-  const earlier = useDeferredValue(records);
-  if (earlier === records) return records;
-  return records.slice(0, ROWS_IN_VIEW).concat(earlier.slice(ROWS_IN_VIEW, records.length));
-}
 
 /** The deck's plants under a search field. */
 export function DeckList({ deck, now, onOpen }) {
   const [query, setQuery] = useState('');
   const records = useMemo(() => newestFirst(deck), [deck]);
   const found = useMemo(() => searchRecords(records, query), [records, query]);
-  const rows = useTopFirst(found);
 
   const list = useRef(null);
   function search(text) {
@@ -55,13 +45,13 @@ export function DeckList({ deck, now, onOpen }) {
       </View>
       <FlatList
         ref={list}
-        data={rows}
+        data={found}
         keyExtractor={byPosition}
         renderItem={renderRow}
         ListEmptyComponent={
           <Text style={styles.empty}>{t(records.length > 0 ? 'deck.noMatches' : 'home.empty')}</Text>
         }
-        initialNumToRender={ROWS_IN_VIEW}
+        initialNumToRender={9}
         maxToRenderPerBatch={3}
         windowSize={5}
         // Otherwise every render of the list renders each of its cells.
