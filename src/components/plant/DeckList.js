@@ -53,7 +53,7 @@ export function DeckList({ deck, now, onOpen }) {
         }
         initialNumToRender={9}
         maxToRenderPerBatch={3}
-        windowSize={5}
+        windowSize={3}
         // Otherwise every render of the list renders each of its cells.
         strictMode
         keyboardShouldPersistTaps="handled"
