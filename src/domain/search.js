@@ -5,28 +5,27 @@ const FUZZY_OPTIONS = { keys: ['text'], threshold: 0.3, ignoreLocation: true, ig
 const FUZZY_CANDIDATES = 24;
 const LONGEST_FUZZY_QUERY = 64;
 
-const searchTexts = new WeakMap();
+function oncePerObject(compute) {
+  const results = new WeakMap();
+  return (object) => results.get(object) ?? results.set(object, compute(object)).get(object);
+}
 
 // Each name starts a line, so a match cannot span two names and a prefix is "\n" plus the query.
-function searchTextOf(plant) {
-  if (!searchTexts.has(plant)) searchTexts.set(plant, `\n${namesOf(plant).map(looseKey).join('\n')}`);
-  return searchTexts.get(plant);
-}
+const searchTextOf = oncePerObject((plant) => `\n${namesOf(plant).map(looseKey).join('\n')}`);
 
-/** Folds every name ahead of the first keystroke. */
-export function prepareSearch(records) {
-  for (const { plant } of records) searchTextOf(plant);
-}
+/** Each record with its names folded. Call it ahead of the first keystroke. */
+export const prepareSearch = oncePerObject((records) =>
+  records.map((record) => ({ record, text: searchTextOf(record.plant) })),
+);
 
 // Fuse is too slow for a whole deck on a phone, so it ranks only the plants that share the most letter pairs.
 function searchWithTypos(records, key) {
   const pairs = Array.from({ length: key.length - 1 }, (_, start) => key.slice(start, start + 2));
   const byPairsShared = Array.from({ length: pairs.length + 1 }, () => []);
-  for (const record of records) {
-    const text = searchTextOf(record.plant);
+  for (const entry of prepareSearch(records)) {
     let shared = 0;
-    for (const pair of pairs) if (text.includes(pair)) shared += 1;
-    if (shared > 0) byPairsShared[shared].push({ record, text });
+    for (const pair of pairs) if (entry.text.includes(pair)) shared += 1;
+    if (shared > 0) byPairsShared[shared].push(entry);
   }
   const candidates = byPairsShared.reverse().flat().slice(0, FUZZY_CANDIDATES);
   return new Fuse(candidates, FUZZY_OPTIONS).search(key).map(({ item }) => item.record);
@@ -42,8 +41,7 @@ export function searchRecords(records, query) {
   const prefix = `\n${key}`;
   const words = query.split(/\s+/).map(looseKey).filter(Boolean);
   const [starting, containing, scattered] = [[], [], []];
-  for (const record of records) {
-    const text = searchTextOf(record.plant);
+  for (const { record, text } of prepareSearch(records)) {
     if (text.includes(key)) (text.includes(prefix) ? starting : containing).push(record);
     else if (words.length > 1 && words.every((word) => text.includes(word))) scattered.push(record);
   }
