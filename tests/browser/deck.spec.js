@@ -59,7 +59,11 @@ test('a long deck is virtualised, and search finds names as people type them', a
     await expect(app.row('Unsorted')).toHaveText([`${names[index]}Unsorted`]);
   }
   await app.field('Search deck').fill('sedge');
-  await app.row('Unsorted').last().scrollIntoViewIfNeeded();
+  // Rows arrive in batches, so at first there may be nothing to scroll to.
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(app.row('Sedge 99')).not.toBeInViewport({ timeout: 500 });
+  }).toPass();
   await app.field('Search deck').fill('sedge 9');
   await expect(app.row('Sedge 99')).toBeInViewport();
 });
