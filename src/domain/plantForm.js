@@ -1,13 +1,13 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { MAX_ALT_NAMES, MAX_DISPLAY_NAME, MAX_NOTE, MAX_OTHER_NAME } from '../config/limits';
 import { AppError } from './AppError';
-import { duplicateKey } from './names';
+import { foldText } from './names/fold';
 
 const LIST_SEPARATOR = /[,;、，；､،\n]/;
 // One character can stack any number of accents; this bounds what is stored.
 const MAX_UNITS_PER_CHARACTER = 16;
 
-const isBlank = (text) => duplicateKey(text) === '';
+const isBlank = (text) => foldText(text) === '';
 const orNull = (text) => (isBlank(text) ? null : text.trim());
 
 function checkLength(text, max, code = 'tooLong') {
@@ -19,7 +19,7 @@ function checkLength(text, max, code = 'tooLong') {
 function splitAltNames(text) {
   const names = new Map();
   for (const name of text.split(LIST_SEPARATOR)) {
-    const key = duplicateKey(name);
+    const key = foldText(name);
     if (key !== '' && !names.has(key)) names.set(key, name.trim());
   }
   return [...names.values()];

@@ -1,5 +1,5 @@
 import Fuse from 'fuse.js';
-import { looseKey, namesOf } from './names';
+import { looseKey, namesOf } from './names/fold';
 
 const FUZZY_OPTIONS = { keys: ['text'], threshold: 0.3, ignoreLocation: true, ignoreFieldNorm: true };
 const FUZZY_CANDIDATES = 24;

@@ -5,7 +5,7 @@ import { now } from '../services/clock';
 import * as exportFile from '../services/exportFile';
 import * as pictures from '../services/pictureFiles';
 import { store } from '../store';
-import { exportDeck } from '../store/exportDeck';
+import { exportDeck } from '../store/backup/exportDeck';
 
 const IDLE = { isBusy: false, percent: 0, outcome: null, error: null };
 

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { findRecord } from '../domain/deck';
-import { duplicateKey, findDuplicate } from '../domain/names';
+import { findDuplicate } from '../domain/duplicates';
+import { foldText } from '../domain/names/fold';
 import { formValuesOf, readPlantForm } from '../domain/plantForm';
 import { pickPicture } from '../services/picturePicker';
 import { actions, newId, store } from '../store';
@@ -40,7 +41,7 @@ export function usePlantForm({ plantId, species, recovered }) {
     });
 
   function findTwin({ displayName }) {
-    const isSameName = original && duplicateKey(original.displayName) === duplicateKey(displayName);
+    const isSameName = original && foldText(original.displayName) === foldText(displayName);
     return isSameName ? null : findDuplicate(store.getState().deck, displayName, id);
   }
 

@@ -1,14 +1,19 @@
 import { createInstance } from 'i18next';
-import en from './locales/en.json';
+import editor from './locales/en/editor.json';
+import learning from './locales/en/learning.json';
+import reminders from './locales/en/reminders.json';
+import storage from './locales/en/storage.json';
 
 const i18n = createInstance();
 i18n.init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  resources: {},
   initAsync: false,
   // React shows strings as text, so escaping would only garble names such as Colt's-foot.
   interpolation: { escapeValue: false },
 });
+for (const strings of [learning, editor, reminders, storage])
+  i18n.addResourceBundle('en', 'translation', strings, true);
 
 export const t = i18n.getFixedT('en');
 

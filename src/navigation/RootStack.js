@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { useReminderSync } from '../hooks/useReminderSync';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { t } from '../i18n';
 import { AddPlantScreen } from '../screens/AddPlantScreen';
@@ -12,7 +13,8 @@ import { ReviewScreen } from '../screens/ReviewScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SortScreen } from '../screens/SortScreen';
 import { colors } from '../styles/theme';
-import { useOutsideEntries } from './useOutsideEntries';
+import { useInterruptedForm } from './useInterruptedForm';
+import { useReminderTaps } from './useReminderTaps';
 
 const Stack = createNativeStackNavigator();
 const THEME = {
@@ -37,7 +39,9 @@ export function RootStack() {
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
   useUpkeep();
-  useOutsideEntries(navigation, isReady);
+  useReminderSync();
+  useReminderTaps(navigation, isReady);
+  useInterruptedForm(navigation, isReady);
 
   return (
     <NavigationContainer

@@ -11,7 +11,7 @@ import { MIN_QUERY_LENGTH } from '../config/species';
 import { useSpeciesSearch } from '../hooks/useSpeciesSearch';
 import { t } from '../i18n';
 import { store } from '../store';
-import { checkRoom } from '../store/plantActions';
+import { checkRoom } from '../store/actions/plantActions';
 import { styles } from '../styles/ListScreen.style';
 
 function statusText(status, results) {

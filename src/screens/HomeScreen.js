@@ -6,8 +6,8 @@ import { DeckCharts } from '../components/home/DeckCharts';
 import { EmptyDeckCard } from '../components/home/EmptyDeckCard';
 import { PillBar } from '../components/home/PillBar';
 import { RateCard } from '../components/home/RateCard';
-import { Notice } from '../components/Notice';
 import { Screen, ScrollBody } from '../components/Screen';
+import { StorageNotices } from '../components/storage/StorageNotices';
 import { Text } from '../components/Text';
 import { summariseDeck } from '../domain/rate';
 import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
@@ -36,7 +36,7 @@ export function HomeScreen({ navigation }) {
         <Text variant="display" level={1} style={styles.greeting}>
           {t('home.greeting')}
         </Text>
-        {unreadable > 0 && <Notice text={t('home.unreadable', { count: unreadable })} />}
+        <StorageNotices />
         <RateCard summary={summary} now={now} />
         <ButtonRow>
           <Button

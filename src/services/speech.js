@@ -1,5 +1,5 @@
 import * as Speech from 'expo-speech';
-import { languageOf } from '../domain/names';
+import { languageOf } from '../domain/names/fold';
 
 export async function speakName(name) {
   // Otherwise each tap would queue another reading.

@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { AppError, asAppError } from '../domain/AppError';
-import { createCardActions } from './cardActions';
+import { createCardActions } from './actions/cardActions';
 import { decodeSettings, plantIdOfKey, SETTINGS_KEY } from './format';
-import { createFormActions } from './formActions';
-import { createPlantActions } from './plantActions';
-import { readEverything } from './readEverything';
-import { createRecords } from './records';
-import { createSettingsActions, emptyData } from './settingsActions';
+import { createFormActions } from './actions/formActions';
+import { createPlantActions } from './actions/plantActions';
+import { readEverything } from './storage/readEverything';
+import { createRecords } from './storage/records';
+import { createSettingsActions, emptyData } from './actions/settingsActions';
 
 const ACTION_GROUPS = [createCardActions, createPlantActions, createSettingsActions, createFormActions];
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { createAppStore } from '../../src/store/createAppStore';
-import { answersOf } from '../../src/store/history';
+import { answersOf } from '../../src/domain/history';
 import { DAY } from '../support/records';
 import { createDevice, deferred, formFor, startApp } from './support/memoryDevice';
 

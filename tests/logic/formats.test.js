@@ -1,5 +1,5 @@
-import { exportDeck } from '../../src/store/exportDeck';
-import { answersOf } from '../../src/store/history';
+import { exportDeck } from '../../src/store/backup/exportDeck';
+import { answersOf } from '../../src/domain/history';
 import formatOne from '../fixtures/format-1.json';
 import { makeRecord } from '../support/records';
 import { createDevice, startApp, startWith } from './support/memoryDevice';

@@ -3,7 +3,7 @@ import { findRecord } from '../../src/domain/deck';
 import { newCard } from '../../src/domain/ladder';
 import { createAppStore } from '../../src/store/createAppStore';
 import { encode, plantKey } from '../../src/store/format';
-import { answersOf } from '../../src/store/history';
+import { answersOf } from '../../src/domain/history';
 import { DAY, makeRecord } from '../support/records';
 import { deferred, deviceHolding, formFor, startApp, startWith } from './support/memoryDevice';
 

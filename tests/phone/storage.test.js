@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_PLANTS } from '../../src/config/limits';
 import * as rate from '../../src/domain/rate';
 import { store } from '../../src/store';
-import { answersOf } from '../../src/store/history';
+import { answersOf } from '../../src/domain/history';
 import { deferred } from '../logic/support/memoryDevice';
 import { makeRecord } from '../support/records';
 import { control, filesUnder, install, launch, quit, storedRecords, tap, tapText, wait } from './support/app';

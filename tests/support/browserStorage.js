@@ -2,7 +2,7 @@
 import storage from '@react-native-async-storage/async-storage';
 import * as pictures from '../../src/services/pictureFiles';
 import { encode, plantKey } from '../../src/store/format';
-import { readEverything } from '../../src/store/readEverything';
+import { readEverything } from '../../src/store/storage/readEverything';
 
 window.appStorage = {
   pictures,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { HISTORY_SHOWN } from '../../config/limits';
 import { t } from '../../i18n';
 import { formatDate, formatTime } from '../../i18n/time';
-import { answersOf } from '../../store/history';
+import { answersOf } from '../../domain/history';
 import { colors, row, space } from '../../styles/theme';
 import { Section } from '../Section';
 import { Text } from '../Text';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { duplicateKey } from '../../domain/names';
+import { foldText } from '../../domain/names/fold';
 import { useExport } from '../../hooks/useExport';
 import { useTask } from '../../hooks/useTask';
 import { t } from '../../i18n';
@@ -28,7 +28,7 @@ function EraseDialog({ onErased, onCancel }) {
   const confirm = {
     variant: 'red',
     label: t('settings.eraseConfirm'),
-    disabled: duplicateKey(typed) !== duplicateKey(word),
+    disabled: foldText(typed) !== foldText(word),
     onPress: () => run(() => actions.eraseAll().then(onErased)),
   };
   return (

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
-import { matchTypedName } from '../../domain/names';
+import { matchTypedName } from '../../domain/names/fold';
 import { t } from '../../i18n';
 import { Notice } from '../Notice';
 import { LadderPlace } from '../plant/LadderPlace';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findRecord } from '../../domain/deck';
-import { duplicateKey } from '../../domain/names';
+import { foldText } from '../../domain/names/fold';
 import { useShortcuts } from '../../hooks/useShortcuts';
 import { useSitting } from '../../hooks/useSitting';
 import { t } from '../../i18n';
@@ -17,8 +17,7 @@ import { CardPictures } from './CardPictures';
 /** The name of the plant that Undo brings back, unless that would give away the card on screen. */
 function undoHint({ answers, deck, shown, isRevealed }) {
   const name = findRecord(deck, answers.at(-1).after.plantId)?.plant.displayName;
-  const isHiddenName =
-    name && shown && !isRevealed && duplicateKey(name) === duplicateKey(shown.plant.displayName);
+  const isHiddenName = name && shown && !isRevealed && foldText(name) === foldText(shown.plant.displayName);
   return isHiddenName ? undefined : name;
 }
 

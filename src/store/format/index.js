@@ -1,7 +1,7 @@
-import { TOP_STEP } from '../domain/ladder';
-import { isClockTime } from '../domain/quietHours';
-import { DEFAULT_SETTINGS } from '../domain/reminder';
-import { isHistory } from './history';
+import { TOP_STEP } from '../../domain/ladder';
+import { isClockTime } from '../../domain/quietHours';
+import { DEFAULT_SETTINGS } from '../../domain/reminder';
+import { isHistory } from '../../domain/history';
 
 // What is stored, and under which key. docs/formats.md describes it.
 

@@ -1,5 +1,5 @@
-import { answerCard, isSameCard, newCard } from '../domain/ladder';
-import { withAnswer, withoutLastAnswer } from './history';
+import { answerCard, isSameCard, newCard } from '../../domain/ladder';
+import { withAnswer, withoutLastAnswer } from '../../domain/history';
 
 export function createCardActions({ records, now }) {
   const readHolding = (card) =>

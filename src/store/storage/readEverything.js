@@ -1,5 +1,5 @@
-import { buildDeck } from '../domain/deck';
-import { decodeRecord, decodeSettings, plantIdOfKey, SETTINGS_KEY } from './format';
+import { buildDeck } from '../../domain/deck';
+import { decodeRecord, decodeSettings, plantIdOfKey, SETTINGS_KEY } from '../format';
 
 // On a phone, multiGet takes time in the square of the number of keys asked for at once.
 const KEYS_PER_READ = 200;

@@ -1,7 +1,7 @@
-import { MAX_PLANTS } from '../config/limits';
-import { AppError } from '../domain/AppError';
-import { newCard } from '../domain/ladder';
-import { pictureUri, plantIdOfPicture } from './format';
+import { MAX_PLANTS } from '../../config/limits';
+import { AppError } from '../../domain/AppError';
+import { newCard } from '../../domain/ladder';
+import { pictureUri, plantIdOfPicture } from '../format';
 
 /** The refusal to add another plant, or null while there is room. */
 export function checkRoom({ deck, unreadableIds }) {

@@ -1,6 +1,6 @@
-import { AppError } from '../domain/AppError';
-import { withRecord } from '../domain/deck';
-import { decodeRecord, encode, plantKey } from './format';
+import { AppError } from '../../domain/AppError';
+import { withRecord } from '../../domain/deck';
+import { decodeRecord, encode, plantKey } from '../format';
 
 /** Reads and writes one plant's record. The store shows a change only after storage has taken it. */
 export function createRecords(store, storage) {

@@ -1,4 +1,4 @@
-import { decodeOpenForm, encode, OPEN_FORM_KEY } from './format';
+import { decodeOpenForm, encode, OPEN_FORM_KEY } from '../format';
 
 // Android may kill the app while the camera is open, so the editor's text is set aside meanwhile.
 export function createFormActions({ storage }) {

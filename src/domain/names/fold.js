@@ -22,7 +22,7 @@ const PLAIN_LETTERS = {
 const MARKED_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 /** What two names share when they are the same name: case, width, spacing and curly apostrophes set aside. */
-export function duplicateKey(name) {
+export function foldText(name) {
   // Through both cases, so that ẞ, ß and ss meet.
   const folded = name.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase();
   return folded.replace(INVISIBLE, '').replace(CURLY_APOSTROPHES, "'").replace(/\s+/g, ' ').trim();
@@ -33,7 +33,7 @@ export function duplicateKey(name) {
  * It stays decomposed, so that a half-typed Korean syllable is the start of the whole one.
  */
 export function looseKey(name) {
-  return duplicateKey(name)
+  return foldText(name)
     .replace(TYPED_HYBRID_SIGN, '')
     .normalize('NFD')
     .replace(ACCENTS, '')
@@ -52,12 +52,6 @@ export function matchTypedName(plant, typed) {
   if (matches(plant.displayName)) return 'display';
   if (plant.altNames.some(matches)) return 'alternative';
   return matches(plant.scientificName) ? 'scientific' : 'none';
-}
-
-export function findDuplicate(deck, displayName, ownId) {
-  const key = duplicateKey(displayName);
-  const isTwin = ({ plant }) => plant.id !== ownId && duplicateKey(plant.displayName) === key;
-  return deck.records.find(isTwin)?.plant ?? null;
 }
 
 /** The language that a name's script gives away, or undefined for the device's own. */

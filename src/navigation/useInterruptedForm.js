@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { recoverPicture } from '../services/picturePicker';
-import * as reminders from '../services/reminders';
 import { actions } from '../store';
 
 async function reopenInterruptedForm(navigation) {
@@ -14,14 +13,9 @@ async function reopenInterruptedForm(navigation) {
   navigation.navigate('PlantEditor', { plantId: form?.plantId, species: form?.species, recovered });
 }
 
-/** The ways in that do not start on Home: a tapped reminder, and a form that Android interrupted. */
-export function useOutsideEntries(navigation, isReady) {
+/** Opens the editor again when Android closed the app behind the camera or the gallery. */
+export function useInterruptedForm(navigation, isReady) {
   useEffect(() => {
-    if (!isReady) return undefined;
-    if (Platform.OS === 'android') reopenInterruptedForm(navigation);
-    return reminders.listen({
-      onTap: () => navigation.navigate('Review'),
-      shouldShowInApp: () => navigation.getCurrentRoute().name !== 'Review',
-    });
+    if (isReady && Platform.OS === 'android') reopenInterruptedForm(navigation);
   }, [navigation, isReady]);
 }

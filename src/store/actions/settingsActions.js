@@ -1,8 +1,8 @@
-import { asAppError } from '../domain/AppError';
-import { buildDeck } from '../domain/deck';
-import { DEFAULT_SETTINGS } from '../domain/reminder';
-import { decodeSettings, encode, isAppKey, SETTINGS_KEY } from './format';
-import { readEverything } from './readEverything';
+import { asAppError } from '../../domain/AppError';
+import { buildDeck } from '../../domain/deck';
+import { DEFAULT_SETTINGS } from '../../domain/reminder';
+import { decodeSettings, encode, isAppKey, SETTINGS_KEY } from '../format';
+import { readEverything } from '../storage/readEverything';
 
 export const emptyData = () => ({ deck: buildDeck([]), unreadableIds: [], settings: DEFAULT_SETTINGS });
 

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { asAppError } from '../domain/AppError';
-import { answersOf } from './history';
+import { asAppError } from '../../domain/AppError';
+import { answersOf } from '../../domain/history';
 
 const EXPORT_FORMAT = 'flower-name-flashcard';
 const EXPORT_VERSION = 1;

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { now } from '../services/clock';
+import * as reminders from '../services/reminders';
+import { store } from '../store';
+import { syncReminder } from '../store/reminderSync';
+
+export function useReminderSync() {
+  useEffect(() => {
+    if (!reminders.isSupported) return undefined;
+    const { stop, resync } = syncReminder({ store, reminders, now });
+    resync();
+    // On leaving as well, in case the pending reminder fired while the app was open.
+    const subscription = AppState.addEventListener('change', resync);
+    return () => {
+      stop();
+      subscription.remove();
+    };
+  }, []);
+}
