@@ -1,34 +1,28 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
 import { colors, radius, space } from '../styles/theme';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-/** Open for as long as it is rendered. `confirm` holds the main Button's props. Android's back button cancels. */
+/** Open for as long as it is rendered. `confirm` holds the main Button's props, if there is one. */
 export function Dialog({ title, message, confirm, cancelLabel = t('common.cancel'), onCancel, children }) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay transparent label={title} onClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.around}>
           <View style={styles.box}>
             <Text variant="title" level={2}>
               {title}
             </Text>
-            <Text>{message}</Text>
+            {message && <Text>{message}</Text>}
             {children}
             <Button variant="outlined" label={cancelLabel} onPress={onCancel} />
-            <Button {...confirm} />
+            {confirm && <Button {...confirm} />}
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
