@@ -1,8 +1,8 @@
-import { memo, useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { centred, colors, pressed, radius, space, TARGET_SIZE } from '../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { centred, colors, radius, space, TARGET_SIZE } from '../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const filled = (color) => ({ box: { backgroundColor: color, borderColor: color }, ink: colors.surface });
 const outlined = (color) => ({ box: { backgroundColor: colors.surface, borderColor: color }, ink: color });
@@ -19,41 +19,14 @@ const VARIANTS = {
   disabled: { box: { backgroundColor: colors.line, borderColor: colors.line }, ink: colors.muted },
 };
 
-/**
- * `hint` is a second line, read out after the label. With `iconOnly` the label is only read out.
- * With a tap `guard`, a press that began too soon or on another card does nothing, however long it is held.
- */
-export const Button = memo(function Button({
-  label,
-  hint,
-  icon,
-  iconOnly,
-  variant = 'filled',
-  disabled,
-  guard,
-  onPress,
-  style,
-  ...props
-}) {
+/** `hint` is a second line, read out after the label. With `iconOnly` the label is only read out. */
+export function Button({ label, hint, icon, iconOnly, variant = 'filled', disabled, style, ...props }) {
   const { box, ink } = VARIANTS[disabled ? 'disabled' : variant];
-  const pressCounts = useRef(null);
-
-  function handlePress() {
-    // A screen reader presses without a press-in.
-    const counts = pressCounts.current?.() ?? true;
-    pressCounts.current = null;
-    if (counts) onPress();
-  }
-
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={hint ? `${label}, ${hint}` : label}
       disabled={disabled}
-      delayPressIn={0}
-      onPressIn={guard && (() => (pressCounts.current = guard.beginPress()))}
-      onPress={handlePress}
-      style={(state) => [styles.button, box, iconOnly && styles.iconOnly, style, state.pressed && pressed]}
+      style={[styles.button, box, iconOnly && styles.iconOnly, style]}
       {...props}
     >
       {icon && <Icon name={icon} color={ink} />}
@@ -63,20 +36,15 @@ export const Button = memo(function Button({
             {label}
           </Text>
           {hint && (
-            <Text
-              variant="small"
-              color={ink}
-              numberOfLines={variant === 'bare' ? 1 : undefined}
-              style={styles.line}
-            >
+            <Text variant="small" color={ink} style={styles.line}>
               {hint}
             </Text>
           )}
         </View>
       )}
-    </Pressable>
+    </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

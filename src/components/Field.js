@@ -1,15 +1,17 @@
 import { useId } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTapGuard } from '../hooks/useTapGuard';
 import { colors, radius, space, TARGET_SIZE } from '../styles/theme';
 import { typography } from '../styles/typography';
 import { Text } from './Text';
 
 /** A labelled text input. Its error goes above it, where the keyboard cannot cover it. */
-export function Field({ label, hideLabel, help, error, multiline, ...props }) {
+export function Field({ label, hideLabel, help, error, multiline, onFocus, ...props }) {
+  const guard = useTapGuard();
   const noteId = useId();
   const note = error ?? help;
   return (
-    <View style={styles.field}>
+    <View style={styles.field} onStartShouldSetResponderCapture={guard.begin}>
       {!hideLabel && (
         <Text variant="label" aria-hidden>
           {label}
@@ -29,6 +31,7 @@ export function Field({ label, hideLabel, help, error, multiline, ...props }) {
         autoCorrect={false}
         spellCheck={false}
         multiline={multiline}
+        onFocus={(event) => (guard.takeEcho() ? event.target.blur() : onFocus?.(event))}
         placeholderTextColor={colors.muted}
         style={[typography.body, fieldBox, multiline && styles.multiline, error && styles.invalid]}
         {...props}

@@ -1,7 +1,6 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
-import { memo } from 'react';
 import { colors } from '../styles/theme';
 
-export const Icon = memo(function Icon({ name, size = 22, color = colors.text }) {
-  return <Ionicons name={name} size={size} color={color} aria-hidden />;
-});
+export function Icon({ name, size = 22, color }) {
+  return <Ionicons name={name} size={size} color={color ?? colors.text} aria-hidden />;
+}

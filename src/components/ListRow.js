@@ -1,33 +1,25 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { centred, colors, pressed, radius, row, space } from '../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, row, space } from '../styles/theme';
+import { Icon } from './Icon';
+import { Thumbnail } from './Picture';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** A thumbnail, a name and whatever goes under the name. It is a button when it has `onPress`. */
-export function ListRow({ thumbnail, thumbnailSize = 64, name, onPress, children }) {
-  const content = (
-    <>
-      <View style={[styles.thumbnail, { width: thumbnailSize, height: thumbnailSize }]}>{thumbnail}</View>
+/** A button made of a thumbnail, a name and whatever goes under the name. */
+export function ListRow({ thumbnail, thumbnailSize, name, hasChevron, onPress, style, children }) {
+  return (
+    <Touchable onPress={onPress} style={[styles.row, style]}>
+      <Thumbnail size={thumbnailSize}>{thumbnail}</Thumbnail>
       <View style={styles.words}>
         <Text variant="strong">{name}</Text>
         {children}
       </View>
-    </>
-  );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
-    <Pressable role="button" onPress={onPress} style={(state) => [styles.row, state.pressed && pressed]}>
-      {content}
-    </Pressable>
+      {hasChevron && <Icon name="chevron-forward" color={colors.violet} />}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { ...row, gap: space.m, paddingVertical: space.s, paddingHorizontal: space.l },
-  thumbnail: {
-    ...centred,
-    overflow: 'hidden',
-    borderRadius: radius.control,
-    backgroundColor: colors.violetTint,
-  },
   words: { flex: 1, gap: space.xs },
 });

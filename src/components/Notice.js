@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { messageOf, t } from '../i18n';
 import { colors, radius, space } from '../styles/theme';
 import { Button } from './Button';
@@ -16,10 +16,7 @@ const REFUSED_PERMISSIONS = ['cameraRefused', 'galleryRefused', 'notificationsRe
 
 export function Notice({ tone = 'info', text, style, children }) {
   const { icon, ink, ground, role } = TONES[tone];
-  // On a phone a role alone does not make the screen reader speak.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return (
     <View style={[styles.notice, { backgroundColor: ground }, style]}>
       <View role={role} style={styles.message}>
@@ -52,5 +49,5 @@ export function ErrorNotice({ error, style }) {
 const styles = StyleSheet.create({
   notice: { gap: space.s, padding: space.m, borderRadius: radius.control },
   message: { flexDirection: 'row', gap: space.s },
-  text: { flex: 1, fontSize: 15 },
+  text: { flex: 1, minWidth: 0, fontSize: 15 },
 });

@@ -1,12 +1,11 @@
 import { Image } from 'expo-image';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStoredPicture } from '../hooks/useStoredPicture';
-import { colors } from '../styles/theme';
+import { centred, colors, radius } from '../styles/theme';
 import { Icon } from './Icon';
 
 /** Fills its parent. Without a `label` it is left out for screen readers. */
-export const Picture = memo(function Picture({ uri, label = '', fit = 'cover', ...props }) {
+export function Picture({ uri, label = '', fit = 'cover', ...props }) {
   return (
     <Image
       // A new view for each picture, so that the last one never lingers while the next loads.
@@ -23,7 +22,7 @@ export const Picture = memo(function Picture({ uri, label = '', fit = 'cover', .
       {...props}
     />
   );
-});
+}
 
 export function Leaf({ size = 28 }) {
   return <Icon name="leaf" size={size} color={colors.violetLight} />;
@@ -34,3 +33,17 @@ export function StoredPicture({ imageUri, whenMissing = <Leaf />, ...props }) {
   if (isMissing) return whenMissing;
   return uri && <Picture uri={uri} onError={onError} {...props} />;
 }
+
+/** A small square for a picture or a leaf. */
+export function Thumbnail({ size = 64, children }) {
+  return <View style={[styles.thumbnail, { width: size, height: size }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    ...centred,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.violetTint,
+  },
+});

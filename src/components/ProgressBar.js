@@ -1,23 +1,26 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../styles/theme';
+import Bar from 'react-native-progress/Bar';
+import { colors } from '../styles/theme';
+
+const HEIGHT = 12;
 
 export function ProgressBar({ label, value, max, style }) {
   return (
-    <View
+    <Bar
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
-      style={[styles.track, style]}
-    >
-      <View style={[styles.done, { width: `${max > 0 ? (100 * value) / max : 0}%` }]} />
-    </View>
+      progress={max > 0 ? value / max : 0}
+      animated={false}
+      width={null}
+      height={HEIGHT}
+      borderWidth={0}
+      borderRadius={HEIGHT / 2}
+      color={colors.violet}
+      unfilledColor={colors.line}
+      style={style}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 14, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.line },
-  done: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.orange },
-});

@@ -10,11 +10,11 @@ import { Text } from './Text';
  * A page clear of the system's bars and the keyboard. In a form on iOS the ScrollBody makes room for the
  * keyboard instead, because only that also brings the focused field into view.
  */
-export function Screen({ isForm, children }) {
+export function Screen({ isForm, isWide, role = 'main', children }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
-      role="main"
+      role={role}
       behavior="padding"
       enabled={!(isForm && Platform.OS === 'ios')}
       style={styles.page}
@@ -30,7 +30,7 @@ export function Screen({ isForm, children }) {
           { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
         ]}
       >
-        <View style={[styles.fill, column]}>{children}</View>
+        <View style={[styles.fill, !isWide && column]}>{children}</View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -46,7 +46,7 @@ export function Header({ title, children }) {
         icon="arrow-back"
         iconOnly
         label={t('common.back')}
-        onPress={navigation.goBack}
+        onPress={() => navigation.goBack()}
       />
       <Text variant="title" level={1} style={styles.title}>
         {title}
@@ -77,8 +77,7 @@ const styles = StyleSheet.create({
   header: {
     ...row,
     gap: space.xs,
-    minHeight: 60,
-    paddingVertical: space.xs,
+    paddingVertical: space.s,
     paddingLeft: space.xs,
     paddingRight: space.l,
   },

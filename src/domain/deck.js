@@ -1,13 +1,26 @@
 import bounds from 'binary-search-bounds';
-import { isUnsorted, WAIT_ON_STEP } from './ladder';
+import { isSameCard, isUnsorted, WAIT_ON_STEP } from './ladder';
 
-// A deck keeps its records ({ plant, card, history }) in sorted lists, so that an answer, the rate
-// and the queue each take a binary search and never a look at every plant.
+/**
+ * @typedef {object} PlantRecord All that is stored about one plant.
+ * @property {object} plant its names, note and picture
+ * @property {object} card its state, step, due time and lapses
+ * @property {string} history its answers, packed as history.js describes
+ */
+
+/**
+ * @typedef {object} Deck The records in sorted lists, so that an answer, the rate and the queue each take a
+ * binary search and never a look at every plant.
+ * @property {PlantRecord[]} records all of them, by id
+ * @property {PlantRecord[]} schedule the sorted cards, by due time
+ * @property {PlantRecord[]} unsorted the rest, oldest first
+ * @property {number[]} stepCounts how many sorted cards stand on each step
+ */
 
 const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 const byId = (a, b) => compareText(a.plant.id, b.plant.id);
 const byAge = (a, b) => compareText(a.plant.createdAt, b.plant.createdAt) || byId(a, b);
-const byDueTime = (a, b) => compareText(a.card.dueAt, b.card.dueAt) || byAge(a, b);
+export const byDueTime = (a, b) => compareText(a.card.dueAt, b.card.dueAt) || byAge(a, b);
 
 const LISTS = {
   records: { order: byId, holds: () => true },
@@ -25,6 +38,12 @@ export function buildDeck(records) {
 
 export function findRecord(deck, plantId) {
   return deck.records[bounds.eq(deck.records, { plant: { id: plantId } }, byId)] ?? null;
+}
+
+/** The record that holds `card`, or null when the card has changed or gone. */
+export function findUnchanged(deck, card) {
+  const record = findRecord(deck, card.plantId);
+  return record && isSameCard(record.card, card) ? record : null;
 }
 
 /** A new deck in which `record` stands for the plant. A null record removes it. */

@@ -4,6 +4,7 @@ import { AppError } from './AppError';
 
 const RELEARN = 5;
 const STEPS = [60, 1440, 2880, 5760, 8640, 11520, 14400, 21600, 43200, 129600];
+const MANY_LAPSES = 3;
 export const TOP_STEP = STEPS.length;
 
 /** Minutes a card waits after arriving on each step, from 0 to TOP_STEP. */
@@ -17,6 +18,8 @@ export const isUnsorted = (card) => card.state === 'unsorted';
 
 // Times are ISO strings in UTC, which sort as text, so no date is parsed.
 export const isDue = (card, now) => !isUnsorted(card) && card.dueAt <= now.toISOString();
+
+export const isOftenMissed = (card) => card.lapses >= MANY_LAPSES;
 
 export const isSameCard = (a, b) => Object.keys(a).every((field) => a[field] === b[field]);
 

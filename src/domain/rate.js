@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { countDue, nextDueAt } from './deck';
-import { TOP_STEP } from './ladder';
+import { countDue } from './deck';
 
 const FORECAST_DAYS = 30;
 
@@ -17,20 +16,4 @@ export function achievementRate(deck, now) {
 /** The rate now and at this time on each of the next 30 days, if nothing is reviewed. */
 export function forecastRates(deck, now) {
   return Array.from({ length: FORECAST_DAYS + 1 }, (_, day) => achievementRate(deck, addDays(now, day)));
-}
-
-export function summariseDeck(deck, now) {
-  const sorted = deck.schedule.length;
-  const due = countDue(deck, now);
-  const known = deck.stepCounts[TOP_STEP];
-  return {
-    rate: achievementRate(deck, now),
-    sorted,
-    due,
-    remembered: sorted - due,
-    known,
-    learning: sorted - known,
-    unsorted: deck.unsorted.length,
-    nextDue: nextDueAt(deck, now),
-  };
 }

@@ -1,32 +1,24 @@
-export const GUARD_MS = 250;
+export const GUARD_MS = 450;
+// About a fingertip.
+const SAME_SPOT_RADIUS = 40;
 
 /**
- * Lets one action through at a time, then stays shut for a moment so that a double tap cannot land
- * on what the first tap brought up. `elapsed` is a monotonic clock in milliseconds.
+ * Tells the second half of a double tap from a tap that was meant. A tap is { time, x, y }, and a key press
+ * { time, key }. Only a tap that is accepted starts the wait, so steady tapping gets through in the end.
  */
-export function createTapGuard(elapsed) {
-  let opensAt = -Infinity;
-  let cancellations = 0;
-  const isOpen = () => elapsed() >= opensAt;
-  return {
-    async run(action) {
-      if (!isOpen()) return;
-      opensAt = Infinity;
-      try {
-        await action();
-      } finally {
-        opensAt = elapsed() + GUARD_MS;
-      }
-    },
+export function createTapGuard() {
+  let accepted = null;
 
-    /** Returns the test for the release: a press counts if the guard was open and nothing cancelled it. */
-    beginPress() {
-      const [wasOpen, cancelledBefore] = [isOpen(), cancellations];
-      return () => wasOpen && cancellations === cancelledBefore;
-    },
+  function isEcho({ time, x = 0, y = 0, key }) {
+    if (!accepted || key !== accepted.key || !(Math.abs(time - accepted.time) < GUARD_MS)) return false;
+    return Math.hypot(x - (accepted.x ?? 0), y - (accepted.y ?? 0)) <= SAME_SPOT_RADIUS;
+  }
 
-    cancelPresses() {
-      cancellations += 1;
-    },
-  };
+  function accept(tap) {
+    if (isEcho(tap)) return false;
+    accepted = tap;
+    return true;
+  }
+
+  return { isEcho, accept };
 }

@@ -1,11 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { now } from '../services/clock';
 import { store } from '../store';
+import { useLookout } from './useLookout';
 
-const neverChanges = () => () => {};
-const readDeck = () => store.getState().deck;
+const look = () => ({ deck: store.getState().deck, now: now() });
 
-/** The deck. A screen hidden in the stack does not follow it, so an answer renders only the screen in front. */
+/** The `deck` and the time `now`, kept current for as long as the screen is in front. */
 export function useDeck() {
-  return useSyncExternalStore(useIsFocused() ? store.subscribe : neverChanges, readDeck);
+  // In a store, whose changes React draws at once: a screen that returns never shows its old figures.
+  const [lastLook] = useState(() => createStore(look));
+  const seen = useStore(lastLook);
+  useLookout(seen, () => lastLook.setState(look()));
+  return seen;
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { tapGuard } from './useTapGuard';
 
 // The digit row needs Shift on some layouts, and U is elsewhere on others, so both key and position count.
 const KEYS_BY_POSITION = { Digit1: '1', Digit2: '2' };
@@ -20,7 +21,7 @@ export function useShortcuts(handlers) {
     const handler = handlers[KEYS_BY_POSITION[event.code] ?? event.key.toLowerCase()];
     if (!handler || (event.key === ' ' && target.closest('button'))) return;
     event.preventDefault();
-    if (!event.repeat) handler();
+    if (!event.repeat && tapGuard.accept({ time: event.timeStamp, key: event.code })) handler();
   });
 
   useEffect(() => {

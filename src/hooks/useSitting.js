@@ -1,25 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
-import { elapsed, now } from '../services/clock';
+import { now } from '../services/clock';
 import { actions, store } from '../store';
 import { createSitting } from '../store/sitting';
-import { timeUntilNextLook } from './useClock';
-import { useForeground } from './useForeground';
+import { useLookout } from './useLookout';
 
-/** A sitting over `queue` that follows the deck and the clock for as long as its screen is open. */
+const COUNTDOWN_TICK_MS = 1000;
+
+/** A sitting over `queue` and its controls, for as long as the screen is open. */
 export function useSitting(queue) {
-  const [{ sitting, controls }] = useState(() => createSitting({ store, actions, queue, now, elapsed }));
+  const [{ sitting, controls }] = useState(() => createSitting({ store, actions, queue, now }));
   const state = useStore(sitting);
-
-  useForeground(controls.refresh);
-  useEffect(
-    () => store.subscribe((next, before) => next.deck !== before.deck && controls.refresh()),
-    [controls],
-  );
-  useEffect(() => {
-    const timer = setTimeout(controls.refresh, timeUntilNextLook(state.deck, state.moment));
-    return () => clearTimeout(timer);
-  }, [controls, state.deck, state.moment]);
-
+  useLookout(state, controls.refresh, state.left === 0 ? COUNTDOWN_TICK_MS : undefined);
   return [state, controls];
 }

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { getCalendars } from 'expo-localization';
 import { t } from './index';
 
@@ -7,33 +8,51 @@ const MINUTES_IN_HOUR = 60;
 const MINUTES_IN_DAY = 1440;
 const MINUTE_MS = 60_000;
 
-// Making a formatter is slow on a phone, so each is kept. It would also keep the time zone it was made in,
-// so it works in UTC on a shifted time.
+// Asked of the system each time: Hermes keeps the offset that it started with until the app is closed.
+export const deviceTimeZone = () => getCalendars()[0].timeZone;
+const deviceHourCycle = () => ({ true: 'h23', false: 'h12' })[getCalendars()[0].uses24hourClock];
+
+const onWallClock = (...moments) => moments.map((moment) => toZonedTime(moment, deviceTimeZone()));
+
+// Making a formatter is slow on a phone, so each is kept.
 const formatters = new Map();
 
-function format(moment, options) {
+function format(moment, fields) {
+  const options = { ...fields, timeZone: deviceTimeZone() };
   const key = JSON.stringify(options);
-  if (!formatters.has(key))
-    formatters.set(key, new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' }));
-  const date = new Date(moment);
-  return formatters.get(key).format(date - date.getTimezoneOffset() * MINUTE_MS);
+  if (!formatters.has(key)) formatters.set(key, new Intl.DateTimeFormat(undefined, options));
+  return formatters.get(key).format(new Date(moment));
 }
-
-const deviceHourCycle = () => ({ true: 'h23', false: 'h12' })[getCalendars()[0].uses24hourClock];
 
 export const formatTime = (moment) =>
   format(moment, { hour: 'numeric', minute: '2-digit', hourCycle: deviceHourCycle() });
 export const formatDate = (moment) => format(moment, { day: 'numeric', month: 'short', year: 'numeric' });
-const formatDayAndMonth = (moment) => format(moment, { day: 'numeric', month: 'short' });
+export const formatWeekday = (moment, weekday) => format(moment, { weekday });
+
+/**
+ * A due time as it is shown, and its number of `daysAhead` on the calendar. It is rounded up, so that the card
+ * is due once the clock reads that minute.
+ */
+function asShown(dueAt, now) {
+  const moment = Math.ceil(new Date(dueAt) / MINUTE_MS) * MINUTE_MS;
+  const days = onWallClock(moment, now);
+  return { moment, daysAhead: differenceInCalendarDays(...days), isThisYear: isSameYear(...days) };
+}
 
 /** What follows "at": "14:05", "14:05 tomorrow" or "14:05 on 6 Apr". */
-export function formatMoment(moment, now) {
+export function formatDueMoment(dueAt, now) {
+  const { moment, daysAhead, isThisYear } = asShown(dueAt, now);
   const time = formatTime(moment);
-  const daysAhead = differenceInCalendarDays(moment, now);
   if (daysAhead === 0) return time;
   if (daysAhead === 1) return t('time.tomorrow', { time });
-  const date = isSameYear(moment, now) ? formatDayAndMonth(moment) : formatDate(moment);
+  const date = isThisYear ? format(moment, { day: 'numeric', month: 'short' }) : formatDate(moment);
   return t('time.onDate', { time, date });
+}
+
+/** What follows "Due": "today, 14:05" or "6 Apr 2027". */
+export function formatDueDay(dueAt, now) {
+  const { moment, daysAhead } = asShown(dueAt, now);
+  return daysAhead === 0 ? t('time.today', { time: formatTime(moment) }) : formatDate(moment);
 }
 
 /** A wait on the ladder, in the ladder's own units: "5 minutes", "24 hours", "4 days". */

@@ -1,34 +1,26 @@
-import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
-import { DeckCharts } from '../components/home/DeckCharts';
 import { EmptyDeckCard } from '../components/home/EmptyDeckCard';
+import { Outlook } from '../components/home/Outlook';
 import { PillBar } from '../components/home/PillBar';
 import { RateCard } from '../components/home/RateCard';
+import { WrongClockNotice } from '../components/home/WrongClockNotice';
 import { Screen, ScrollBody } from '../components/Screen';
 import { StorageNotices } from '../components/storage/StorageNotices';
 import { Text } from '../components/Text';
-import { summariseDeck } from '../domain/rate';
-import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
-import { useClock } from '../hooks/useClock';
+import { countDue } from '../domain/deck';
 import { useDeck } from '../hooks/useDeck';
 import { t } from '../i18n';
 import { store } from '../store';
 import { styles } from '../styles/HomeScreen.style';
 
 export function HomeScreen({ navigation }) {
-  const deck = useDeck();
-  const now = useClock(deck);
+  const seen = useDeck();
+  const { deck, now } = seen;
   const unreadable = useStore(store, (state) => state.unreadableIds.length);
-  const summary = summariseDeck(deck, now);
-  const { due, unsorted, sorted } = summary;
+  const [due, unsorted] = [countDue(deck, now), deck.unsorted.length];
   const open = (screen) => () => navigation.navigate(screen);
-
-  // The charts are the slowest part and the least urgent, so they follow the ring and the buttons.
-  const hasPainted = useAfterFirstPaint();
-  const chartDeck = useDeferredValue(deck);
-  const chartTime = useDeferredValue(now);
 
   return (
     <Screen>
@@ -37,7 +29,8 @@ export function HomeScreen({ navigation }) {
           {t('home.greeting')}
         </Text>
         <StorageNotices />
-        <RateCard summary={summary} now={now} />
+        <WrongClockNotice deck={deck} now={now} />
+        <RateCard deck={deck} now={now} />
         <ButtonRow>
           <Button
             variant={due > 0 ? 'outlined' : 'filled'}
@@ -53,8 +46,8 @@ export function HomeScreen({ navigation }) {
             onPress={open('Review')}
           />
         </ButtonRow>
-        {sorted + unsorted + unreadable === 0 && <EmptyDeckCard onAdd={open('AddPlant')} />}
-        {hasPainted && chartDeck.schedule.length > 0 && <DeckCharts deck={chartDeck} now={chartTime} />}
+        {deck.records.length + unreadable === 0 && <EmptyDeckCard onAdd={open('AddPlant')} />}
+        <Outlook seen={seen} />
       </ScrollBody>
       <PillBar
         items={[

@@ -1,17 +1,16 @@
 import { useState } from 'react';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { ErrorNotice, Notice } from '../components/Notice';
 import { AnswerHistory } from '../components/plant/AnswerHistory';
 import { CardStatus } from '../components/plant/CardStatus';
 import { PlantFacts } from '../components/plant/PlantFacts';
-import { PictureFrame, PlantPicture } from '../components/plant/PlantPicture';
+import { PlantPicture } from '../components/plant/PlantPicture';
 import { Header, Screen, ScrollBody } from '../components/Screen';
 import { Text } from '../components/Text';
 import { findRecord } from '../domain/deck';
 import { isUnsorted } from '../domain/ladder';
-import { useClock } from '../hooks/useClock';
 import { useDeck } from '../hooks/useDeck';
 import { useTask } from '../hooks/useTask';
 import { t } from '../i18n';
@@ -70,8 +69,7 @@ export function PlantDetailScreen({
     params: { plantId },
   },
 }) {
-  const deck = useDeck();
-  const now = useClock(deck);
+  const { deck, now } = useDeck();
   const record = findRecord(deck, plantId);
 
   if (!record) {
@@ -96,9 +94,9 @@ export function PlantDetailScreen({
         />
       </Header>
       <ScrollBody>
-        <PictureFrame style={styles.picture}>
+        <View style={styles.picture}>
           <PlantPicture plantId={plantId} imageUri={plant.imageUri} />
-        </PictureFrame>
+        </View>
         <PlantFacts plant={plant}>
           <CardStatus card={card} now={now} />
         </PlantFacts>

@@ -1,17 +1,20 @@
-import { Screen } from '../components/Screen';
+import { JustSorted } from '../components/sitting/JustSorted';
 import { Sitting } from '../components/sitting/Sitting';
-import { SittingEnd } from '../components/sitting/SittingEnd';
+import { SortSummary } from '../components/sitting/SortSummary';
 import { SORT_QUEUE } from '../domain/queue';
+import { useSitting } from '../hooks/useSitting';
 import { t } from '../i18n';
 
-function SortSummary(props) {
-  return <SittingEnd {...props} heading={t('sort.finished')} missLabel={t('sort.unknown')} />;
-}
-
 export function SortScreen() {
+  const [sitting, controls] = useSitting(SORT_QUEUE);
   return (
-    <Screen>
-      <Sitting title={t('sort.title')} queue={SORT_QUEUE} asksRecall={false} Summary={SortSummary} />
-    </Screen>
+    <Sitting
+      title={t('sort.title')}
+      sitting={sitting}
+      controls={controls}
+      answersAtOnce
+      underQuestion={<JustSorted sitting={sitting} />}
+      summary={!sitting.shown && <SortSummary sitting={sitting} controls={controls} />}
+    />
   );
 }

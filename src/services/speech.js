@@ -1,8 +1,20 @@
+import { getLocales } from 'expo-localization';
 import * as Speech from 'expo-speech';
-import { languageOf } from '../domain/names/fold';
+import { languageOf } from '../domain/names/language';
 
-export async function speakName(name) {
+let wanted = null;
+
+export async function speakName(plant) {
+  const reading = {};
+  wanted = reading;
   // Otherwise each tap would queue another reading.
   await Speech.stop();
-  Speech.speak(name, { language: languageOf(name) });
+  if (wanted !== reading) return;
+  const deviceLanguages = getLocales().map(({ languageCode }) => languageCode);
+  Speech.speak(plant.displayName, { language: languageOf(plant, deviceLanguages) });
+}
+
+export function stopSpeaking() {
+  if (wanted) Speech.stop();
+  wanted = null;
 }

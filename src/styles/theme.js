@@ -18,6 +18,7 @@ export const colors = {
   red: '#ca1c1f',
   redTint: '#fdeeee',
   orange: '#ed8a34',
+  orangeMark: '#ffc892',
   orangeText: '#9c4a00',
   orangeTint: '#fff0e0',
 };

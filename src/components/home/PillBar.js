@@ -1,24 +1,19 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { centred, colors, PILL_OVERLAP, pressed, radius, space } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { centred, colors, PILL_OVERLAP, radius, space } from '../../styles/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 export function PillBar({ items }) {
   return (
     <View role="navigation" style={styles.bar}>
       {items.map(({ label, icon, onPress }) => (
-        <Pressable
-          key={label}
-          role="button"
-          aria-label={label}
-          onPress={onPress}
-          style={(state) => [styles.item, state.pressed && pressed]}
-        >
+        <Touchable key={label} aria-label={label} onPress={onPress} style={styles.item}>
           <Icon name={icon} size={24} color={colors.surface} />
           <Text variant="label" color={colors.surface} maxFontSizeMultiplier={1.5} style={styles.label}>
             {label}
           </Text>
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );

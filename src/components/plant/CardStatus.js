@@ -1,16 +1,9 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 import { isDue, isUnsorted } from '../../domain/ladder';
 import { t } from '../../i18n';
-import { formatDate, formatTime } from '../../i18n/time';
+import { formatDueDay } from '../../i18n/time';
 import { colors, radius, row, space } from '../../styles/theme';
 import { Text } from '../Text';
-
-function dueText({ dueAt }, now) {
-  return isSameDay(dueAt, now)
-    ? t('plant.dueToday', { time: formatTime(dueAt) })
-    : t('plant.dueOn', { date: formatDate(dueAt) });
-}
 
 /** The state badge and the next due date. */
 export function CardStatus({ card, now }) {
@@ -22,7 +15,7 @@ export function CardStatus({ card, now }) {
       </Text>
       {!isUnsorted(card) && (
         <Text variant={isDueNow ? 'label' : 'small'} style={isDueNow && styles.due}>
-          {isDueNow ? t('plant.dueNow') : dueText(card, now)}
+          {isDueNow ? t('plant.dueNow') : t('plant.due', { day: formatDueDay(card.dueAt, now) })}
         </Text>
       )}
     </View>

@@ -1,7 +1,7 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { newestFirst } from '../../domain/deck';
-import { prepareSearch, searchRecords } from '../../domain/search';
+import { prepareSearch, searchRecords } from '../../domain/names/search';
 import { t } from '../../i18n';
 import { styles } from '../../styles/ListScreen.style';
 import { Field } from '../Field';
@@ -12,10 +12,10 @@ import { DeckRow } from './DeckRow';
 const byPosition = (_record, index) => String(index);
 
 /** The deck's plants under a search field. */
-export function DeckList({ deck, now, onOpen }) {
+export function DeckList({ deck, now }) {
   const [query, setQuery] = useState('');
-  const records = useMemo(() => newestFirst(deck), [deck]);
-  const found = useMemo(() => searchRecords(records, query), [records, query]);
+  const records = newestFirst(deck);
+  const { found, matchedName } = searchRecords(records, query);
 
   const list = useRef(null);
   function search(text) {
@@ -23,10 +23,7 @@ export function DeckList({ deck, now, onOpen }) {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  const renderRow = useCallback(
-    ({ item }) => <DeckRow record={item} now={now} onOpen={onOpen} />,
-    [now, onOpen],
-  );
+  const renderRow = ({ item }) => <DeckRow record={item} matchedName={matchedName(item.plant)} now={now} />;
 
   return (
     <>

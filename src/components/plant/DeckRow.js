@@ -1,16 +1,15 @@
-import { memo } from 'react';
-import { ListRow } from '../ListRow';
-import { StoredPicture } from '../Picture';
+import { Text } from '../Text';
 import { CardStatus } from './CardStatus';
+import { PlantLink } from './PlantLink';
 
-export const DeckRow = memo(function DeckRow({ record: { plant, card }, now, onOpen }) {
+/** `matchedName` is the other name that a search found the plant by. */
+export function DeckRow({ record: { plant, card }, matchedName, now }) {
   return (
-    <ListRow
-      thumbnail={<StoredPicture imageUri={plant.imageUri} />}
-      name={plant.displayName}
-      onPress={() => onOpen(plant.id)}
-    >
+    <PlantLink plant={plant}>
+      {matchedName && (
+        <Text variant={matchedName === plant.scientificName ? 'latin' : 'body'}>{matchedName}</Text>
+      )}
       <CardStatus card={card} now={now} />
-    </ListRow>
+    </PlantLink>
   );
-});
+}

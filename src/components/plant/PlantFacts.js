@@ -1,46 +1,30 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { speakName } from '../../services/speech';
-import { row, space } from '../../styles/theme';
-import { Button } from '../Button';
+import { space } from '../../styles/theme';
 import { Text } from '../Text';
+import { SpeakButton } from './SpeakButton';
 
-const NOTHING_WRITTEN = { displayName: '', altNames: [] };
+const LONG_NAME = 30;
 
-const SpeakButton = memo(function SpeakButton({ name }) {
-  return (
-    <Button
-      variant="bare"
-      icon="volume-high"
-      iconOnly
-      label={t('sitting.speak')}
-      onPress={() => speakName(name)}
-      style={styles.speaker}
-    />
-  );
-});
-
-/**
- * All that is written about a plant. `children` go between its names and its note. With `isConcealed`
- * the frame is built but holds none of the plant's words.
- */
-export function PlantFacts({ plant, isConcealed, children }) {
-  const { displayName, scientificName, altNames, note, imageCredit } = isConcealed ? NOTHING_WRITTEN : plant;
+/** All that is written about a plant: its names beside an `action`, then `children`, its note and a `footer`. */
+export function PlantFacts({ plant, action, footer, children }) {
+  const { displayName, scientificName, altNames, note, imageCredit } = plant;
   return (
     <View style={styles.facts}>
-      <View style={row}>
+      <View style={styles.top}>
         <View style={styles.names}>
-          <Text variant="name" level={2}>
+          <Text variant="name" level={2} style={displayName.length > LONG_NAME && styles.longName}>
             {displayName}
           </Text>
           {scientificName && <Text variant="latin">{scientificName}</Text>}
           {altNames.length > 0 && <Text>{t('plant.also', { names: altNames.join(', ') })}</Text>}
         </View>
-        <SpeakButton name={plant.displayName} />
+        {action}
+        <SpeakButton plant={plant} />
       </View>
       {children}
       {note && <Text>{note}</Text>}
+      {footer}
       {imageCredit && <Text variant="small">{t('picture.credit', { credit: imageCredit })}</Text>}
     </View>
   );
@@ -48,6 +32,7 @@ export function PlantFacts({ plant, isConcealed, children }) {
 
 const styles = StyleSheet.create({
   facts: { gap: space.s },
-  names: { flex: 1 },
-  speaker: { alignSelf: 'flex-start' },
+  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  names: { flex: 1, alignSelf: 'center' },
+  longName: { fontSize: 18 },
 });

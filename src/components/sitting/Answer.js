@@ -1,40 +1,50 @@
-import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
-import { matchTypedName } from '../../domain/names/fold';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { isOftenMissed, isUnsorted } from '../../domain/ladder';
+import { judgeTypedName } from '../../domain/names/verdict';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n';
-import { Notice } from '../Notice';
+import { space } from '../../styles/theme';
+import { Button } from '../Button';
 import { LadderPlace } from '../plant/LadderPlace';
 import { PlantFacts } from '../plant/PlantFacts';
+import { Verdict, verdictText } from './Verdict';
 
-function TypedName({ plant, typed }) {
-  const match = matchTypedName(plant, typed);
-  return <Notice tone={match === 'none' ? 'info' : 'done'} text={t(`review.match.${match}`, { typed })} />;
-}
+// A long note may be cut between two lines, with no other sign that it goes on.
+const showThatItScrolls = (scroller) => void scroller?.flashScrollIndicators();
 
-export function Answer({ record: { plant, card }, isConcealed, typed }) {
-  const scroller = useRef(null);
-  useEffect(() => {
-    if (isConcealed) return;
-    AccessibilityInfo.announceForAccessibility(plant.displayName);
-    // A long note may be cut between two lines, with no other sign that it goes on.
-    scroller.current.flashScrollIndicators();
-  }, [isConcealed, plant.displayName]);
+export function Answer({ record: { plant, card }, typed, deck }) {
+  const navigation = useNavigation();
+  const verdict = typed === '' ? null : judgeTypedName(plant, typed, deck);
+  const edit = (focus) => navigation.navigate('PlantEditor', { plantId: plant.id, focus });
+  useAnnouncement(verdict ? `${plant.displayName}. ${verdictText(verdict, typed)}` : plant.displayName);
+
   return (
-    // A new one for each plant, so that it starts scrolled to the name.
     <ScrollView
-      key={plant.id}
-      ref={scroller}
+      ref={showThatItScrolls}
       persistentScrollbar
       role="region"
       aria-label={t('sitting.answerPanel')}
-      style={styles.answer}
+      style={styles.scroller}
+      contentContainerStyle={styles.answer}
     >
-      <PlantFacts plant={plant} isConcealed={isConcealed}>
-        {typed !== '' && <TypedName plant={plant} typed={typed} />}
-        <LadderPlace card={card} />
+      {/* First, so that no name or note is long enough to push it out of sight. */}
+      {verdict && <Verdict verdict={verdict} typed={typed} plant={plant} />}
+      <PlantFacts plant={plant} action={<Button variant="bare" label={t('detail.edit')} onPress={() => edit()} />} footer={!isUnsorted(card) && <LadderPlace card={card} />}>
+        {isOftenMissed(card) && !plant.note && (
+          <Button
+            variant="outlined"
+            icon="bulb-outline"
+            label={t('review.addHint')}
+            onPress={() => edit('note')}
+          />
+        )}
       </PlantFacts>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ answer: { flexGrow: 0 } });
+const styles = StyleSheet.create({
+  scroller: { flexBasis: 120 },
+  answer: { gap: space.s },
+});

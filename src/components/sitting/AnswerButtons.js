@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { previewWait } from '../../domain/ladder';
 import { t } from '../../i18n';
 import { formatWait } from '../../i18n/time';
@@ -7,7 +6,7 @@ import { ButtonRow } from '../ButtonRow';
 
 const VARIANTS = { dontKnow: 'red', know: 'green' };
 
-export const AnswerButtons = memo(function AnswerButtons({ card, controls }) {
+export function AnswerButtons({ card, onAnswer }) {
   return (
     <ButtonRow>
       {Object.entries(VARIANTS).map(([result, variant]) => (
@@ -16,10 +15,9 @@ export const AnswerButtons = memo(function AnswerButtons({ card, controls }) {
           variant={variant}
           label={t(`result.${result}`)}
           hint={t('sitting.nextIn', { wait: formatWait(previewWait(card, result)) })}
-          guard={controls.guard}
-          onPress={() => controls.answer(result)}
+          onPress={() => onAnswer(result)}
         />
       ))}
     </ButtonRow>
   );
-});
+}

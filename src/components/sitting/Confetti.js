@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 import { colors } from '../../styles/theme';
@@ -6,7 +6,7 @@ import { colors } from '../../styles/theme';
 const PETAL_COLORS = [colors.violet, colors.violetLight, colors.orange, colors.greenBright];
 const ORIGIN = { x: -20, y: 0 };
 
-export const Confetti = memo(function Confetti() {
+export function Confetti() {
   const [isFalling, setFalling] = useState(false);
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => setFalling(!isReduced));
@@ -24,7 +24,7 @@ export const Confetti = memo(function Confetti() {
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },

@@ -1,33 +1,39 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { t } from '../../i18n';
+import { space } from '../../styles/theme';
 import { Button } from '../Button';
-import { Field } from '../Field';
+import { Text } from '../Text';
 
-export const Question = memo(function Question({ turn, asksRecall, controls }) {
+/** The hidden side of a card. Reveal `isOptional` where the card can be answered without it. */
+export function Question({ turn, left, isOptional, onReveal, children }) {
+  const isTyping = useIsKeyboardOpen();
+  useAnnouncement(t('sitting.nextCard', { left }), turn);
   return (
     <>
-      {asksRecall && (
-        <Field
-          key={turn}
-          hideLabel
-          label={t('review.typeName')}
-          placeholder={t('review.optional')}
-          onChangeText={controls.type}
-          onSubmitEditing={controls.reveal}
-          autoCapitalize="none"
-          enterKeyHint="done"
-        />
-      )}
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={!isTyping && styles.yielding} contentContainerStyle={styles.question}>
+        {!isTyping && (
+          <Text variant="title" level={2} style={styles.heading}>
+            {t('sitting.question')}
+          </Text>
+        )}
+        {children}
+      </ScrollView>
       <Button
-        variant={asksRecall ? 'filled' : 'outlined'}
+        variant={isOptional ? 'outlined' : 'filled'}
         label={t('sitting.reveal')}
-        guard={controls.guard}
-        onPress={controls.reveal}
+        onPress={onReveal}
+        key={turn}
         style={styles.reveal}
       />
     </>
   );
-});
+}
 
-const styles = StyleSheet.create({ reveal: { minHeight: 56 } });
+const styles = StyleSheet.create({
+  yielding: { flexBasis: 0 },
+  question: { flexGrow: 1, justifyContent: 'space-between', gap: space.s },
+  heading: { textAlign: 'center' },
+  reveal: { minHeight: 56 },
+});

@@ -1,93 +1,80 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findRecord, nextDueAt } from '../../domain/deck';
+import { nextDueAt } from '../../domain/deck';
+import { isDue } from '../../domain/ladder';
 import { achievementRate } from '../../domain/rate';
-import { useClock } from '../../hooks/useClock';
+import { summariseSitting } from '../../domain/sittingSummary';
 import { formatRate, t } from '../../i18n';
-import { formatCountdown, formatMoment } from '../../i18n/time';
-import { centred, colors, radius, space } from '../../styles/theme';
-import { Icon } from '../Icon';
+import { formatCountdown, formatDueMoment } from '../../i18n/time';
+import { colors, radius, space } from '../../styles/theme';
 import { Text } from '../Text';
-import { SittingEnd } from './SittingEnd';
+import { Confetti } from './Confetti';
+import { Summary } from './Summary';
 
 const COUNTDOWN_FROM_MS = 10 * 60_000;
 
-function Countdown({ deck, until, onEnd }) {
-  const remaining = until - useClock(deck, 1000);
-  // The sitting's own timer does not notice the device's clock being set forward.
-  useEffect(() => {
-    if (remaining <= 0) onEnd();
-  }, [remaining, onEnd]);
-  return (
-    <Text role="timer" variant="strong" color={colors.orangeText} style={styles.countdown}>
-      {t('review.countdown', { countdown: formatCountdown(Math.max(0, remaining)) })}
-    </Text>
-  );
+function comeBackText(records, now) {
+  const [{ card }, count] = [records[0], records.length];
+  if (isDue(card, now)) return t('review.backNow', { count });
+  return t('review.backFrom', { count, time: formatDueMoment(card.dueAt, now) });
 }
 
-function RateChange({ before, after }) {
-  const rates = { before: formatRate(before), after: formatRate(after) };
+function Score({ summary: { named, asked, comingBack, rateBefore }, deck, now }) {
+  const rates = { before: formatRate(rateBefore), after: formatRate(achievementRate(deck, now)) };
   return (
-    <View accessible role="img" aria-label={t('sitting.rateChange', rates)} style={styles.rateCard}>
-      <Text color={colors.surface}>{t('rate.title')}</Text>
-      <View style={styles.rates}>
-        <Text variant="display" color={colors.surface}>
-          {rates.before}
+    <View style={styles.card}>
+      <Text variant="strong" level={2} style={styles.onCard}>
+        <Text variant="display" style={styles.figure}>
+          {t('review.score', { named, asked })}
         </Text>
-        <Icon name="arrow-forward" color={colors.surface} />
-        <Text variant="display" color={colors.surface}>
-          {rates.after}
+        {`\n${t('review.firstTry')}`}
+      </Text>
+      <View>
+        {comingBack.length > 0 && <Text style={styles.onCard}>{comeBackText(comingBack, now)}</Text>}
+        <Text variant="small" style={styles.onCard}>
+          {t('review.rateChange', rates)}
         </Text>
       </View>
     </View>
   );
 }
 
-function missedPlants({ answers, deck }) {
-  const ids = new Set(
-    answers.filter(({ result }) => result === 'dontKnow').map(({ after }) => after.plantId),
-  );
-  return [...ids].flatMap((id) => findRecord(deck, id)?.plant ?? []);
-}
-
-export function ReviewSummary({ state, controls }) {
-  const { deck, moment, answers, rateBefore } = state;
-  const nextDue = nextDueAt(deck, moment);
-  const missed = missedPlants(state);
+export function ReviewSummary({ sitting, controls }) {
+  const { deck, now, isPaused } = sitting;
+  const summary = summariseSitting(sitting);
+  const { named, asked } = summary;
+  const nextDue = nextDueAt(deck, now);
   return (
-    <SittingEnd
-      state={state}
-      controls={controls}
-      heading={
-        nextDue ? t('review.caughtUpUntil', { time: formatMoment(nextDue, moment) }) : t('review.caughtUp')
-      }
-      below={
-        nextDue &&
-        nextDue - moment <= COUNTDOWN_FROM_MS && (
-          <Countdown deck={deck} until={nextDue} onEnd={controls.refresh} />
-        )
-      }
-      missLabel={t('review.missed')}
-      plants={missed}
-    >
-      {answers.length > 0 && <RateChange before={rateBefore} after={achievementRate(deck, moment)} />}
-      {missed.length > 0 && (
-        <Text variant="section" level={3}>
-          {t('review.missedPlants')}
-        </Text>
-      )}
-    </SittingEnd>
+    <>
+      {summary.isWorthCelebrating && <Confetti />}
+      <Summary
+        sitting={sitting}
+        controls={controls}
+        score={asked > 0 && <Score summary={summary} deck={deck} now={now} />}
+        spokenScore={asked > 0 && `${t('review.score', { named, asked })} ${t('review.firstTry')}`}
+        closingLine={
+          nextDue ? t('review.caughtUpUntil', { time: formatDueMoment(nextDue, now) }) : t('review.caughtUp')
+        }
+        missed={summary.missed}
+      >
+        {!isPaused && nextDue && nextDue - now <= COUNTDOWN_FROM_MS && (
+          <Text
+            role="timer"
+            aria-live="none"
+            variant="strong"
+            color={colors.orangeText}
+            style={styles.countdown}
+          >
+            {t('review.countdown', { countdown: formatCountdown(nextDue - now) })}
+          </Text>
+        )}
+      </Summary>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.m, padding: space.l, borderRadius: radius.card, backgroundColor: colors.violet },
+  onCard: { color: colors.surface, textAlign: 'center' },
+  figure: { color: colors.surface, fontSize: 30 },
   countdown: { textAlign: 'center' },
-  rateCard: {
-    ...centred,
-    gap: space.xs,
-    padding: space.l,
-    borderRadius: radius.card,
-    backgroundColor: colors.violet,
-  },
-  rates: { ...centred, flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
 });

@@ -1,93 +1,101 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { findRecord } from '../../domain/deck';
-import { foldText } from '../../domain/names/fold';
+import { Platform, StyleSheet, View } from 'react-native';
+import { roundProgress } from '../../domain/sitting';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import { useShortcuts } from '../../hooks/useShortcuts';
-import { useSitting } from '../../hooks/useSitting';
 import { t } from '../../i18n';
 import { colors, row, space } from '../../styles/theme';
 import { Button } from '../Button';
 import { ErrorNotice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
-import { Header } from '../Screen';
+import { Header, Screen } from '../Screen';
 import { Text } from '../Text';
-import { CardPanel } from './CardPanel';
+import { Answer } from './Answer';
+import { AnswerButtons } from './AnswerButtons';
+import { CardLayout } from './CardLayout';
 import { CardPictures } from './CardPictures';
+import { Question } from './Question';
 
-/** The name of the plant that Undo brings back, unless that would give away the card on screen. */
-function undoHint({ answers, deck, shown, isRevealed }) {
-  const name = findRecord(deck, answers.at(-1).after.plantId)?.plant.displayName;
-  const isHiddenName = name && shown && !isRevealed && foldText(name) === foldText(shown.plant.displayName);
-  return isHiddenName ? undefined : name;
-}
+// A phone is told through useAnnouncement, and would say everything twice.
+const LIVE_IN_BROWSER = Platform.select({ web: 'polite' });
 
-const Progress = memo(function Progress({ done, left }) {
+function Progress({ done, size, left, style }) {
+  if (size === 0) return null;
   return (
-    <View style={styles.progress}>
-      <ProgressBar label={t('sitting.progress')} value={done} max={done + left} style={styles.bar} />
+    <View style={[styles.progress, style]}>
+      <ProgressBar label={t('sitting.progress')} value={done} max={size} style={styles.fill} />
       <Text variant="label" color={colors.orangeText}>
         {t('sitting.left', { left })}
       </Text>
     </View>
   );
-});
+}
 
 /**
- * What Review and Sort new share. With `asksRecall` the name can be typed, and the answers wait for
- * Reveal. `Summary` takes over when no card is left.
+ * What Review and Sort new share. `underQuestion` is shown until Reveal, and `summary` when no card is.
+ * With `answersAtOnce` the answers do not wait for Reveal.
  */
-export function Sitting({ title, queue, asksRecall, Summary }) {
-  const [state, controls] = useSitting(queue);
-  const { shown, next, turn, isRevealed, typed, answers, left, error } = state;
-  const canAnswer = isRevealed || !asksRecall;
+export function Sitting({ title, sitting, controls, answersAtOnce = false, underQuestion, summary }) {
+  const { shown, next, turn, isRevealed, isPaused, typed, deck, left, error } = sitting;
+  const { done, size } = roundProgress(sitting);
+  const canAnswer = isRevealed || answersAtOnce;
+  const canUndo = sitting.answers.length > 0;
+  const isSideways = useIsSideways();
 
   useShortcuts({
-    ' ': controls.reveal,
+    ' ': isPaused ? controls.keepGoing : controls.reveal,
     1: () => canAnswer && controls.answer('dontKnow'),
     2: () => canAnswer && controls.answer('know'),
     u: controls.undo,
   });
 
+  const progress = (
+    <Progress done={done} size={size} left={left} style={isSideways ? styles.inHeader : styles.underHeader} />
+  );
   return (
-    <>
+    <Screen isWide={isSideways}>
       <Header title={title}>
-        {answers.length > 0 && (
+        {isSideways && progress}
+        {canUndo && (
           <Button
             variant="bare"
             icon="arrow-undo"
             label={t('sitting.undo')}
-            hint={undoHint(state)}
-            guard={controls.guard}
             onPress={controls.undo}
             style={styles.undo}
           />
         )}
       </Header>
-      {answers.length + left > 0 && <Progress done={answers.length} left={left} />}
+      {!isSideways && progress}
       <ErrorNotice error={error} style={styles.error} />
-      {shown ? (
-        <>
-          <CardPictures shown={shown.plant} next={next?.plant} onSkip={controls.skip} />
-          <CardPanel
-            record={shown}
-            turn={turn}
+      <View aria-live={LIVE_IN_BROWSER} style={styles.fill}>
+        {shown ? (
+          <CardLayout
             isRevealed={isRevealed}
-            typed={typed}
-            controls={controls}
-            asksRecall={asksRecall}
-            canAnswer={canAnswer}
-          />
-        </>
-      ) : (
-        <Summary state={state} controls={controls} />
-      )}
-    </>
+            picture={<CardPictures shown={shown.plant} next={next?.plant} onSkip={controls.skip} />}
+          >
+            {isRevealed ? (
+              <Answer record={shown} typed={typed} deck={deck} />
+            ) : (
+              <Question turn={turn} left={left} isOptional={answersAtOnce} onReveal={controls.reveal}>
+                {underQuestion}
+              </Question>
+            )}
+            {/* New ones for each card, so that a press begun on one card never ends on the next. */}
+            {canAnswer && <AnswerButtons key={turn} card={shown.card} onAnswer={controls.answer} />}
+          </CardLayout>
+        ) : (
+          summary
+        )}
+      </View>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  undo: { flexShrink: 1, maxWidth: '50%', marginRight: -space.s, paddingVertical: 0 },
-  progress: { ...row, gap: space.m, paddingHorizontal: space.l, paddingBottom: space.m },
-  bar: { flex: 1 },
+  fill: { flex: 1 },
+  undo: { marginRight: -space.s },
+  progress: { ...row, gap: space.m },
+  underHeader: { paddingHorizontal: space.l, paddingBottom: space.m },
+  inHeader: { flex: 20, paddingHorizontal: space.s },
   error: { marginHorizontal: space.l, marginBottom: space.s },
 });

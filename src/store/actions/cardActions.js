@@ -1,7 +1,8 @@
-import { answerCard, isSameCard, newCard } from '../../domain/ladder';
 import { withAnswer, withoutLastAnswer } from '../../domain/history';
+import { answerCard, isSameCard, newCard } from '../../domain/ladder';
+import { answeredUnderWrongClock } from '../../domain/progress';
 
-export function createCardActions({ records, now }) {
+export function createCardActions({ store, records, now }) {
   const readHolding = (card) =>
     records.readForChange(card.plantId, { isExpected: (stored) => isSameCard(stored.card, card) });
 
@@ -18,6 +19,13 @@ export function createCardActions({ records, now }) {
     async undo({ before, after }) {
       const { plant, history } = await readHolding(after);
       await records.write({ plant, card: before, history: withoutLastAnswer(history) });
+    },
+
+    /** Makes the cards that a wrong clock put out of reach due now, each on the step that it has. */
+    async askFarCardsNow() {
+      const moment = now();
+      for (const { card } of answeredUnderWrongClock(store.getState().deck, moment))
+        await records.write({ ...(await readHolding(card)), card: { ...card, dueAt: moment.toISOString() } });
     },
 
     async resetProgress(plantId) {

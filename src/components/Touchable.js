@@ -1,0 +1,19 @@
+// eslint-disable-next-line no-restricted-imports -- every other file presses through this one
+import { Pressable } from 'react-native';
+import { useTapGuard } from '../hooks/useTapGuard';
+import { pressed } from '../styles/theme';
+
+/** Whatever can be tapped. It ignores the second half of a double tap, unless it `isRepeatable`. */
+export function Touchable({ onPress, isRepeatable, style, pressedStyle = pressed, ...props }) {
+  const guard = useTapGuard();
+  return (
+    <Pressable
+      role="button"
+      delayPressIn={0}
+      onPressIn={guard.begin}
+      onPress={(event) => (guard.counts(event) || isRepeatable) && onPress()}
+      style={(state) => [style, state.pressed && pressedStyle]}
+      {...props}
+    />
+  );
+}

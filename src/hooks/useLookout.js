@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { AppState } from 'react-native';
+import { nextDueAt } from '../domain/deck';
+import { store } from '../store';
+
+const MINUTE_MS = 60_000;
+
+/**
+ * The one place that follows the clock. A screen last saw `deck` at `now`; this calls `look` when the deck
+ * changes, a card comes due, `periodMs` pass or the app returns. A covered screen looks once it is in front again.
+ */
+export function useLookout({ deck, now }, look, periodMs = MINUTE_MS) {
+  const navigation = useNavigation();
+  const wasCovered = useRef(false);
+
+  const lookIfInFront = useEffectEvent(() => {
+    wasCovered.current = !navigation.isFocused();
+    if (!wasCovered.current) look();
+  });
+
+  useEffect(() => {
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && lookIfInFront());
+    const stops = [
+      () => foreground.remove(),
+      store.subscribe((state, before) => state.deck !== before.deck && lookIfInFront()),
+      navigation.addListener('blur', () => lookIfInFront()),
+      navigation.addListener('focus', () => wasCovered.current && lookIfInFront()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [navigation]);
+
+  useEffect(() => {
+    if (deck !== store.getState().deck) lookIfInFront();
+    // The period also keeps a far due time from overflowing the timer, which would fire at once.
+    const timer = setTimeout(
+      () => lookIfInFront(),
+      Math.min(periodMs, (nextDueAt(deck, now) ?? Infinity) - now),
+    );
+    return () => clearTimeout(timer);
+  }, [deck, now, periodMs]);
+}
