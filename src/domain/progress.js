@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
-import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { countDue } from './deck';
@@ -29,10 +29,9 @@ export function movesThisWeek(deck, now) {
 
 /** For the rest of today and each of the next 6 days in `timeZone`: its `end`, and how many `plants` come due. */
 export function comingUp(deck, now, timeZone) {
-  const today = toZonedTime(now, timeZone);
-  const ends = Array.from({ length: DAYS_COMING_UP }, (_, day) =>
-    fromZonedTime(endOfDay(addDays(today, day)), timeZone),
-  );
+  const today = startOfDay(toZonedTime(now, timeZone));
+  const endOfDay = (day) => new Date(fromZonedTime(addDays(today, day + 1), timeZone) - 1);
+  const ends = Array.from({ length: DAYS_COMING_UP }, (_, day) => endOfDay(day));
   return ends.map((end, day) => ({
     end,
     plants: countDue(deck, end) - countDue(deck, ends[day - 1] ?? now),

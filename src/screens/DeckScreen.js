@@ -1,6 +1,7 @@
 import { Button } from '../components/Button';
 import { DeckList } from '../components/plant/DeckList';
 import { Header, Screen } from '../components/Screen';
+import { newestFirst } from '../domain/deck';
 import { useDeck } from '../hooks/useDeck';
 import { t } from '../i18n';
 import { styles } from '../styles/ListScreen.style';
@@ -18,7 +19,7 @@ export function DeckScreen({ navigation }) {
           style={styles.headerButton}
         />
       </Header>
-      <DeckList deck={deck} now={now} />
+      <DeckList records={newestFirst(deck)} now={now} />
     </Screen>
   );
 }

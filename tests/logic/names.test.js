@@ -1,10 +1,19 @@
-import { languageOf, matchTypedName } from '../../src/domain/names/fold';
-import { searchRecords } from '../../src/domain/search';
+import { buildDeck } from '../../src/domain/deck';
+import { foldText } from '../../src/domain/names/fold';
+import { languageOf } from '../../src/domain/names/language';
+import { markDifferences } from '../../src/domain/names/slips';
+import { givesAway, judgeTypedName } from '../../src/domain/names/verdict';
 import { t } from '../../src/i18n';
 import { makeRecord } from '../support/records';
+import { SAME_NAMES } from '../support/sameNames';
+
+const whiteCampion = makeRecord('White campion', { scientificName: 'Silene latifolia Poir.' });
+const deck = buildDeck([whiteCampion, makeRecord('Potentilla recta')]);
+const plantNamed = (name, options) => makeRecord(name, options).plant;
+const judge = (stored, typed) => judgeTypedName(plantNamed(stored), typed, deck);
 
 describe('a typed name', () => {
-  const { plant } = makeRecord("Colt's-foot", {
+  const plant = plantNamed("Colt's-foot", {
     altNames: ['フキタンポポ', 'Pas-d’âne', 'Coughwort (old)', '\u06a9اسن\u06cc'],
     scientificName: 'Mentha ×piperita',
   });
@@ -22,8 +31,58 @@ describe('a typed name', () => {
     ['ふきたんほほ', 'none'],
     ['colt', 'none'],
     ['-', 'none'],
-  ])('%s matches: %s', (typed, match) => {
-    expect(matchTypedName(plant, typed)).toBe(match);
+  ])('%s matches: %s', (typed, kind) => {
+    expect(judgeTypedName(plant, typed, deck)).toEqual({ kind });
+  });
+
+  test.each(SAME_NAMES)('`%s` and `%s` match each other', (one, other) => {
+    expect([judge(one, other).kind, judge(other, one).kind]).toEqual(['display', 'display']);
+  });
+
+  test.each([
+    ['Dayflower (Asiatic)', 'Dayflower'],
+    ['Dayflower (Asiatic)', 'asiatic dayflower'],
+    ['Zierquitte, Scheinquitte', 'Zierquitte'],
+    ['Zierquitte, Scheinquitte', 'scheinquitte'],
+  ])('`%s` is matched by `%s`', (stored, typed) => {
+    expect(judge(stored, typed).kind).toBe('display');
+  });
+
+  test.each([
+    ['Fuchsia', 'Fuchisa', 'Fuchsia'],
+    ['Fuchsia', 'Fuchsea', 'Fuchsia'],
+    ['Stachys officinalis (L.) Trevis.', 'stachis oficinalis', 'Stachys officinalis'],
+    ['Zierquitte, Scheinquitte', 'Scheinquite', 'Scheinquitte'],
+  ])('for `%s`, `%s` is almost right', (stored, typed, name) => {
+    expect(judge(stored, typed)).toEqual({ kind: 'almost', name });
+  });
+
+  test.each([
+    ['Viola Odorata', 'Viola Canina'],
+    ['Viola odorata', 'Viola'],
+    ['Viola', 'Viola odorata'],
+    ['Viola odorata L.', 'Viola canina L.'],
+    ['Daucus carota L. subsp. sativus', 'Daucus carota L. subsp. gummifer'],
+    ['Prunus cerasifera Nigra', 'Prunus cerasifera Hessei'],
+    ["Prunus cerasifera Ehrh. 'Nigra'", "Prunus cerasifera Ehrh. 'Hessei'"],
+    ['Dayflower (Asiatic)', 'Dayflower (Virginia)'],
+    ["Pale marsh St. John's wort", 'pale marsh'],
+    ['Red campion', 'sea campion, red campion'],
+    ['Red campion', 'Sea campion'],
+    ['Eastern redbud', 'Western redbud'],
+    ['Fuchsia', 'Fushia'],
+    ['Rue', 'Rye'],
+    ['西洋蒲公英', '東洋蒲公英'],
+  ])('for `%s`, `%s` does not match', (stored, typed) => {
+    expect(judge(stored, typed)).toEqual({ kind: 'none' });
+  });
+
+  test.each(['white campion', 'silene latifolia'])('`%s` is another plant in the deck', (typed) => {
+    expect(judge('Red campion', typed)).toEqual({ kind: 'other', otherPlant: whiteCampion.plant });
+  });
+
+  test('a name one letter off is not a slip when another plant in the deck has it', () => {
+    expect(judge('Potentilla erecta', 'Potentilla recta').kind).toBe('other');
   });
 
   test('stays text in a message', () => {
@@ -32,38 +91,39 @@ describe('a typed name', () => {
   });
 });
 
-describe('deck search', () => {
-  const records = [
-    makeRecord('Sweet violet', { scientificName: 'Viola odorata' }),
-    makeRecord('Gladiolus'),
-    makeRecord('Dog rose'),
-    makeRecord('Rosebay', { altNames: ['Fireweed'] }),
-    ...['ツユクサ', 'Érable', "Colt's-foot", 'White dead-nettle', '민들레'].map((name) => makeRecord(name)),
-    ...Array.from({ length: 500 }, (_, index) => makeRecord(`Fir ${index}`)),
-  ];
-
-  test.each([
-    ['つゆくさ', ['ツユクサ']],
-    ['erable', ['Érable']],
-    ['colt’s', ["Colt's-foot"]],
-    ['viola', ['Sweet violet']],
-    ['rose', ['Rosebay', 'Dog rose']],
-    ['white nettle', ['White dead-nettle']],
-    ['rose dog', ['Dog rose']],
-    ['민드', ['민들레']],
-    ['firweed', ['Rosebay']],
-    ['gladoilus', ['Gladiolus']],
-    ['.*(', []],
-    ['zzzz', []],
-  ])('`%s` finds %j', (query, names) => {
-    expect(searchRecords(records, query).map(({ plant }) => plant.displayName)).toEqual(names);
-  });
-
-  test('a blank query lists every plant', () => {
-    expect(searchRecords(records, ' ')).toBe(records);
-  });
+test.each([
+  ['fuchs[e]a', 'Fuchs[i]a'],
+  ['ganseblumchn', 'Gänseblümch[e]n'],
+  ['potentila anserin[n]a', 'Potentil[l]a anserina'],
+])('only the letters that differ are marked in %s and %s', (typed, name) => {
+  const unmarked = (text) => text.replace(/[[\]]/g, '');
+  const written = (runs) => runs.map(({ text, isMarked }) => (isMarked ? `[${text}]` : text)).join('');
+  expect(Object.values(markDifferences(unmarked(typed), unmarked(name))).map(written)).toEqual([typed, name]);
 });
 
-test('a name is read aloud in the language its script gives away', () => {
-  expect(['ツユクサ', '닭의장풀', 'Dayflower'].map(languageOf)).toEqual(['ja', 'ko', undefined]);
+test.each([
+  ['Comfrey (leaf)', 'Comfrey', true],
+  ['Comfrey (leaf)', 'Comfrey (flower)', true],
+  ['comfrey', 'Common comfrey', true],
+  ['Common mallow', 'Common comfrey', false],
+])('showing %s gives away %s: %s', (shown, hidden, expected) => {
+  expect(givesAway(plantNamed(shown), plantNamed(hidden))).toBe(expected);
+});
+
+test.each(['\u3164', '\u2066\u2069', '\u2800 \u200b', '\u{e0041}\u0007'])('%j folds to nothing', (text) => {
+  expect(foldText(text)).toBe('');
+});
+
+test.each([
+  ['ツユクサ', [], ['en'], 'ja'],
+  ['닭의장풀', [], ['en'], 'ko'],
+  ['Одуванчик', [], ['en'], 'ru'],
+  ['Глухарче', [], ['en', 'bg'], 'bg'],
+  ['露草', ['ツユクサ'], ['en'], 'ja'],
+  ['露草', [], ['ja'], 'ja'],
+  ['鸭跖草', [], ['en'], 'zh'],
+  ['כלנית מצויה', [], ['en'], 'he'],
+  ['Dayflower', ['ツユクサ'], ['en'], undefined],
+])('%s, also called %j, is read on a phone set to %j in %s', (name, altNames, languages, language) => {
+  expect(languageOf(plantNamed(name, { altNames }), languages)).toBe(language);
 });

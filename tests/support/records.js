@@ -40,3 +40,7 @@ export function makeRecord(name, { id, step, dueIn = 0, lapses = 0, history = ''
     history,
   };
 }
+
+/** `size` due cards, asked in the order Plant 0, Plant 1 and so on. */
+export const makeBacklog = (size) =>
+  Array.from({ length: size }, (_, index) => makeRecord(`Plant ${index}`, { step: 3, dueIn: index - size }));

@@ -1,20 +1,27 @@
+import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
-import { newestFirst } from '../../domain/deck';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { prepareSearch, searchRecords } from '../../domain/names/search';
 import { t } from '../../i18n';
+import { store } from '../../store';
 import { styles } from '../../styles/ListScreen.style';
 import { Field } from '../Field';
 import { Text } from '../Text';
 import { DeckRow } from './DeckRow';
 
-// A search then refills the rows that are there, which is cheaper than making new ones.
-const byPosition = (_record, index) => String(index);
+// A search starts at its best match, not at the row that was in view.
+const FROM_THE_TOP = { disabled: true };
 
-/** The deck's plants under a search field. */
-export function DeckList({ deck, now }) {
+function NothingListed({ isSearch }) {
+  const hasUnreadable = useStore(store, (state) => state.unreadableIds.length > 0);
+  if (!isSearch && hasUnreadable) return null;
+  return <Text style={styles.empty}>{t(isSearch ? 'deck.noMatches' : 'home.empty')}</Text>;
+}
+
+/** The deck's `records` under a search field. */
+export function DeckList({ records, now }) {
   const [query, setQuery] = useState('');
-  const records = newestFirst(deck);
   const { found, matchedName } = searchRecords(records, query);
 
   const list = useRef(null);
@@ -22,8 +29,6 @@ export function DeckList({ deck, now }) {
     setQuery(text);
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
-
-  const renderRow = ({ item }) => <DeckRow record={item} matchedName={matchedName(item.plant)} now={now} />;
 
   return (
     <>
@@ -40,19 +45,12 @@ export function DeckList({ deck, now }) {
           enterKeyHint="search"
         />
       </View>
-      <FlatList
+      <FlashList
         ref={list}
         data={found}
-        keyExtractor={byPosition}
-        renderItem={renderRow}
-        ListEmptyComponent={
-          <Text style={styles.empty}>{t(records.length > 0 ? 'deck.noMatches' : 'home.empty')}</Text>
-        }
-        initialNumToRender={9}
-        maxToRenderPerBatch={3}
-        windowSize={3}
-        // Otherwise every render of the list renders each of its cells.
-        strictMode
+        renderItem={({ item }) => <DeckRow record={item} matchedName={matchedName(item.plant)} now={now} />}
+        ListEmptyComponent={<NothingListed isSearch={records.length > 0} />}
+        maintainVisibleContentPosition={FROM_THE_TOP}
         keyboardShouldPersistTaps="handled"
       />
     </>

@@ -34,7 +34,7 @@ function driver(page, url) {
     ring: (rate) => page.getByRole('img', { name: `Achievement rate ${rate}`, exact: true }),
     picture: () => page.getByRole('img', { name: 'Picture of the plant' }),
 
-    letGuardPass: () => page.waitForTimeout(GUARD_MS + 100),
+    letGuardPass: () => page.waitForTimeout(GUARD_MS + 20),
 
     async tap(...labels) {
       for (const label of labels) {
@@ -45,13 +45,12 @@ function driver(page, url) {
 
     async pickFile(label, file) {
       const choosing = page.waitForEvent('filechooser');
-      await app.button(label).click();
+      await app.tap(label);
       await (await choosing).setFiles(file);
     },
 
     async addPlant(name, file = PICTURE_PATHS[0]) {
-      await app.button('Add plant').click();
-      await app.button('Add manually').click();
+      await app.tap('Add plant', 'Add manually');
       await app.field('Display name').fill(name);
       await app.pickFile('Take photo', file);
       await expect(app.picture()).toBeVisible();
@@ -77,15 +76,16 @@ function driver(page, url) {
 export const test = base.extend({
   launchOptions: [launchOptions(), { scope: 'worker' }],
   build: ['web', { option: true }],
+  isClockFixed: [true, { option: true }],
 
-  async app({ context, page, build }, provide) {
+  async app({ context, page, build, isClockFixed }, provide) {
     const server = await serve(`.build/${build}`);
     // Nothing leaves this computer: a test that wants the species service adds a route of its own.
     await context.route(
       ({ protocol, hostname }) => protocol.startsWith('http') && hostname !== '127.0.0.1',
       (route) => route.abort(),
     );
-    await context.clock.setFixedTime(START);
+    if (isClockFixed) await context.clock.setFixedTime(START);
     const errors = [];
     context.on('weberror', (error) => errors.push(error.error().message));
     await provide(driver(page, server.url));

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import App from '../../../App';
 import { GUARD_MS } from '../../../src/domain/tapGuard';
 import { beginStartup } from '../../../src/hooks/useStartup';
+import { tapGuard } from '../../../src/hooks/useTapGuard';
 import { store } from '../../../src/store';
 import { encode, plantKey, SETTINGS_KEY } from '../../../src/store/format';
 import { phone } from './phone';
@@ -30,6 +31,7 @@ export async function quit() {
 export async function launch() {
   await quit();
   store.setState(store.getInitialState(), true);
+  tapGuard.accept({ time: -Infinity });
   beginStartup();
   running = await render(<App />);
   await wait();

@@ -11,6 +11,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+require('@shopify/flash-list/jestSetup');
+
 // Hermes lacks these.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter']) delete Intl[name];
 
@@ -29,12 +31,12 @@ const FAKES = {
   ExpoTopicSubscriptionModule: {},
   ExpoCrypto: { randomUUID },
   ExpoSpeech: {
-    stop: async () => {},
-    speak: (_id, text, { language }) => phone.spoken.push({ text, language }),
+    stop: async () => void (phone.speaking = null),
+    speak: (_id, text, { language }) => void (phone.speaking = { text, language }),
   },
   ExpoLocalization: {
     getLocales: () => [{ languageCode: 'fr' }],
-    getCalendars: () => [{ uses24hourClock: phone.uses24hourClock }],
+    getCalendars: () => [{ uses24hourClock: phone.uses24hourClock, timeZone: phone.timeZone }],
   },
 };
 
