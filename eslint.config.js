@@ -10,9 +10,9 @@ const LAYERS = [
   'hooks',
   'store',
   'services',
-  'domain',
   'styles',
   'i18n',
+  'domain',
   'config',
 ];
 
@@ -36,6 +36,19 @@ module.exports = defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable'],
+          message: 'Use Touchable, which ignores double taps.',
+        },
+      ],
     },
   },
   {

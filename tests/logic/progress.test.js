@@ -5,7 +5,7 @@ import { DAY, HOUR, makeRecord, minutesAfter, START } from '../support/records';
 import { startWith } from './support/memoryDevice';
 import { naiveAnswer, naiveNewCard } from './support/naiveRules';
 
-const RUNS = { seed: 20270503, numRuns: 100, endOnFailure: true };
+const RUNS = { seed: 20270503, numRuns: 100 };
 const PLANTS = 4;
 const WEEK_MS = 168 * 3_600_000;
 // Summer time starts on 28 March in Paris.

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { prepareSearch, searchRecords } from '../../domain/names/search';
 import { t } from '../../i18n';
@@ -10,8 +9,8 @@ import { Field } from '../Field';
 import { Text } from '../Text';
 import { DeckRow } from './DeckRow';
 
-// A search starts at its best match, not at the row that was in view.
-const FROM_THE_TOP = { disabled: true };
+// A search then refills the rows that are there, which is cheaper than making new ones.
+const byPosition = (_record, index) => String(index);
 
 function NothingListed({ isSearch }) {
   const hasUnreadable = useStore(store, (state) => state.unreadableIds.length > 0);
@@ -45,12 +44,13 @@ export function DeckList({ records, now }) {
           enterKeyHint="search"
         />
       </View>
-      <FlashList
+      <FlatList
         ref={list}
         data={found}
         renderItem={({ item }) => <DeckRow record={item} matchedName={matchedName(item.plant)} now={now} />}
         ListEmptyComponent={<NothingListed isSearch={records.length > 0} />}
-        maintainVisibleContentPosition={FROM_THE_TOP}
+        keyExtractor={byPosition}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
       />
     </>

@@ -21,14 +21,14 @@ export function LadderPlace({ card: { step, lapses } }) {
           stroke={step === TOP_STEP ? colors.green : colors.violet}
         />
       </Svg>
-        <Text variant="small">
-          {t(step === TOP_STEP ? 'ladder.top' : 'ladder.place', { step, top: TOP_STEP })}
+      <Text variant="small">
+        {t(step === TOP_STEP ? 'ladder.top' : 'ladder.place', { step, top: TOP_STEP })}
+      </Text>
+      {lapses >= LAPSES_WORTH_TELLING && (
+        <Text variant="label" color={colors.orangeText}>
+          {t('plant.missed', { lapses })}
         </Text>
-        {lapses >= LAPSES_WORTH_TELLING && (
-          <Text variant="label" color={colors.orangeText}>
-            {t('plant.missed', { lapses })}
-          </Text>
-        )}
+      )}
     </View>
   );
 }
