@@ -1,3 +1,4 @@
+import storage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { now } from '../services/clock';
@@ -8,7 +9,7 @@ import { syncReminder } from '../store/reminderSync';
 export function useReminderSync() {
   useEffect(() => {
     if (!reminders.isSupported) return undefined;
-    const { stop, resync } = syncReminder({ store, reminders, now });
+    const { stop, resync } = syncReminder({ store, storage, reminders, now });
     resync();
     // On leaving as well, in case the pending reminder fired while the app was open.
     const subscription = AppState.addEventListener('change', resync);

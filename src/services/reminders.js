@@ -31,20 +31,22 @@ export const isPunctual = async () => (await Notifications.getExactAlarmPermissi
 
 export const askToBePunctual = async () => (await Notifications.requestExactAlarmPermissionsAsync()).granted;
 
+/** Resolves to the time at which the reminder will fire, in epoch milliseconds. */
 export async function schedule(date) {
   await ensureChannel();
+  const firesAt = Math.max(date.getTime(), now().getTime() + LEAD_MS);
   await Notifications.scheduleNotificationAsync({
     identifier: REMINDER_ID,
     content: { title: t('reminder.title'), body: t('reminder.body'), sound: true },
-    trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: new Date(Math.max(date.getTime(), now().getTime() + LEAD_MS)),
-      channelId: CHANNEL_ID,
-    },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: firesAt, channelId: CHANNEL_ID },
   });
+  return firesAt;
 }
 
 export const cancel = () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID);
+
+/** Takes a reminder that has fired out of the tray. */
+export const dismiss = () => Notifications.dismissNotificationAsync(REMINDER_ID);
 
 /** Calls `onTap` for each tap on the reminder, the one that launched the app included. */
 export function listen({ onTap, shouldShowInApp }) {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { buildDeck } from '../../src/domain/deck';
 import { answerCard } from '../../src/domain/ladder';
 import { shiftOutOfQuietHours } from '../../src/domain/quietHours';
-import { DEFAULT_SETTINGS, nextReminderAt } from '../../src/domain/reminder';
+import { DEFAULT_SETTINGS, EMPTY_LOG, logAsOf, nextReminder } from '../../src/domain/reminder';
 import { syncReminder } from '../../src/store/reminderSync';
 import { DAY, HOUR, makeRecord, minutesAfter, START } from '../support/records';
 import { deferred, settle, startWith } from './support/memoryDevice';
@@ -35,6 +35,10 @@ describe('quiet hours', () => {
 });
 
 describe('the next reminder', () => {
+  const nextReminderAt = (deck, settings, now, log = EMPTY_LOG) =>
+    nextReminder(deck, settings, logAsOf(log, now), now)?.date ?? null;
+  const clockTime = fc.nat(23).map((hour) => `${String(hour).padStart(2, '0')}:30`);
+
   test('still announces a card that came due during these quiet hours', () => {
     const deck = buildDeck(['2027-05-03T12:00', '2027-05-03T23:30', '2027-05-04T09:00'].map(dueAt));
     expect(nextReminderAt(deck, ON, new Date('2027-05-03T23:45'))).toEqual(new Date('2027-05-04T07:00'));
@@ -42,7 +46,6 @@ describe('the next reminder', () => {
   });
 
   test('is the earliest shifted due time that is still ahead', () => {
-    const clockTime = fc.nat(23).map((hour) => `${String(hour).padStart(2, '0')}:30`);
     const dueTimes = fc.array(fc.integer({ min: -2 * DAY, max: 2 * DAY }));
     const property = fc.property(dueTimes, clockTime, clockTime, (times, quietStart, quietEnd) => {
       const settings = { remindersOn: true, quietStart, quietEnd };
@@ -54,10 +57,37 @@ describe('the next reminder', () => {
     });
     fc.assert(property, { seed: 7, numRuns: 500 });
   });
+
+  test('announces a card exactly once, after it is due and outside quiet hours, however they move', () => {
+    const move = fc.record({ quietStart: clockTime, quietEnd: clockTime, minutes: fc.nat(12 * HOUR) });
+    const property = fc.property(fc.integer({ min: 1, max: DAY }), fc.array(move), (dueIn, moves) => {
+      const deck = buildDeck([makeRecord('Daisy', { step: 1, dueIn })]);
+      const fired = [];
+      let [log, now] = [EMPTY_LOG, START];
+      for (const { minutes, ...hours } of [...moves, { minutes: 3 * DAY }]) {
+        const settings = { ...ON, ...hours };
+        const next = nextReminder(deck, settings, log, now);
+        now = minutesAfter(minutes, now);
+        log = logAsOf({ ...log, pending: next && { dueAt: next.dueAt, firesAt: next.date.getTime() } }, now);
+        if (next?.date <= now) fired.push([next.date, settings]);
+      }
+      expect(fired).toHaveLength(1);
+      const [[date, settings]] = fired;
+      expect(date >= minutesAfter(dueIn)).toBe(true);
+      expect(shiftOutOfQuietHours(date, settings)).toEqual(date);
+    });
+    fc.assert(property, { seed: 7, numRuns: 500 });
+  });
+
+  test('is not silenced by one that fired before the clock was set back a year', () => {
+    const log = { firedAt: minutesAfter(365 * DAY).getTime(), pending: null };
+    const deck = buildDeck([dueAt('2027-05-03T12:00')]);
+    expect(nextReminderAt(deck, ON, START, log)).toEqual(new Date('2027-05-03T12:00'));
+  });
 });
 
 describe('keeping the system in step', () => {
-  async function startSyncing(schedule) {
+  async function startSyncing(schedule, logStorage) {
     const app = await startWith([
       makeRecord('a', { step: 1 }),
       makeRecord('b', { step: 0 }),
@@ -65,10 +95,16 @@ describe('keeping the system in step', () => {
     ]);
     const system = { pending: null };
     const reminders = {
-      schedule: (date) => schedule().then(() => (system.pending = date)),
+      async schedule(date) {
+        await schedule();
+        system.pending = date;
+        return date.getTime();
+      },
       cancel: async () => (system.pending = null),
+      dismiss: async () => {},
     };
-    const sync = syncReminder({ store: app.store, reminders, now: app.device.now });
+    const storage = { ...app.device.storage, ...logStorage };
+    const sync = syncReminder({ store: app.store, storage, reminders, now: app.device.now });
     await app.actions.changeSettings({ remindersOn: true });
     return { ...app, ...sync, system };
   }
@@ -82,6 +118,20 @@ describe('keeping the system in step', () => {
       await settle();
     }
     expect(app.system.pending).toEqual(minutesAfter(HOUR));
+  });
+
+  const fail = () => Promise.reject(new Error('disk I/O error'));
+
+  test.each([
+    ['cannot be read', { getItem: fail }],
+    ['cannot be written', { setItem: fail }],
+    ['was cut short', { getItem: async () => '{"version":1,"fired' }],
+    ['holds no times', { getItem: async () => '{"version":1,"firedAt":"never","pending":null}' }],
+  ])('still schedules when its log %s', async (_, logStorage) => {
+    const app = await startSyncing(async () => {}, logStorage);
+    await app.actions.answer(app.deck().records[0].card, 'know');
+    await settle();
+    expect([app.store.getState().reminderError, app.system.pending]).toEqual([null, minutesAfter(DAY)]);
   });
 
   test('reports a failure, and clears it once scheduling works again', async () => {

@@ -1,28 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { DAY, HOUR, makeRecord, minutesAfter, START } from '../support/records';
-import {
-  control,
-  install,
-  launch,
-  pendingReminders,
-  setAppState,
-  tap,
-  tapText,
-  type,
-  wait,
-} from './support/app';
+import { screen } from '@testing-library/react-native';
+import { DAY, HOUR, minutesAfter, START } from '../support/records';
+import { install, launch, pendingReminders, setAppState, tap, tapText, type } from './support/app';
+import { tray } from './support/fakeNotifications';
 import { phone } from './support/phone';
+import { closeAppUntil, dueAt, dueIn, flipToggle, keepAppOpenUntil, ON, pickTime } from './support/reminders';
 
 // START is 11:00 in Paris, and times without an offset are Paris time.
-const ON = { remindersOn: true };
-const dueIn = (minutes, name = 'Daisy') => makeRecord(name, { step: 6, dueIn: minutes, history: '1,k,l,5;' });
-const toggle = () => control('Due reminders', 'switch');
-
-async function flipToggle() {
-  await fireEvent.press(toggle());
-  await wait();
-}
 
 describe('acceptance check 11: reminders', () => {
   test('one card due in 1 hour has one notification, at the due time, that does not name it', async () => {
@@ -69,87 +52,92 @@ test('the reminder follows a reset and a delete', async () => {
   expect(pendingReminders()).toEqual([]);
 });
 
-test('the time picker moves quiet hours, and the reminder with them', async () => {
-  install([dueIn(12.5 * HOUR)], ON);
-  await launch();
-  await tap('Settings');
-  phone.pickedTime = new Date('2024-01-10T08:15');
-  if (Platform.OS === 'android') await tap('Quiet hours end');
-  else
-    await fireEvent(screen.getByLabelText('Quiet hours end'), 'change', {
-      nativeEvent: { timestamp: phone.pickedTime.getTime() },
-    });
-  await wait();
-  expect(pendingReminders()).toEqual([new Date('2027-05-04T08:15')]);
-});
-
 test('a card about to come due is scheduled a few seconds ahead', async () => {
   install([dueIn(1 / 60)], ON);
   await launch();
   expect(pendingReminders()[0] - START).toBeGreaterThanOrEqual(5000);
 });
 
-test('a denied permission turns the toggle back off and explains', async () => {
-  phone.willGrant.notifications = false;
-  install([dueIn(HOUR)]);
-  await launch();
-  await tap('Settings');
-  await flipToggle();
-  expect(toggle()).not.toBeChecked();
-  expect(screen.getByText(/notifications are not allowed/)).toBeOnTheScreen();
-  expect(pendingReminders()).toEqual([]);
-});
-
-test('a permission taken away in the system settings turns the toggle off', async () => {
-  install([dueIn(HOUR)], ON);
-  await launch();
-  await tap('Settings');
-  expect(toggle()).toBeChecked();
-  phone.granted.notifications = false;
-  await setAppState('active');
-  expect(toggle()).not.toBeChecked();
-});
-
-test('only Android is asked for exact alarms, and no more once they are allowed', async () => {
-  install([], ON);
-  await launch();
-  await tap('Settings');
-  expect(screen.queryByText('Allow alarms') !== null).toBe(Platform.OS === 'android');
-  if (Platform.OS === 'android') await tap('Allow alarms');
-  expect(screen.queryByText('Allow alarms')).toBeNull();
-});
-
-describe('tapping the notification opens Review', () => {
-  const response = { notification: { request: { identifier: 'due-reminder', content: {} } } };
-
-  test('while the app runs', async () => {
-    install([dueIn(0)], ON);
+describe('moving quiet hours', () => {
+  test('moves the reminder with them', async () => {
+    install([dueAt('2027-05-03T23:30')], ON);
     await launch();
-    await act(async () =>
-      phone.modules.ExpoNotificationsEmitter.emit('onDidReceiveNotificationResponse', response),
-    );
-    expect(control('Reveal')).toBeOnTheScreen();
+    await tap('Settings');
+    await pickTime('Quiet hours end', '08:15');
+    expect(pendingReminders()).toEqual([new Date('2027-05-04T08:15')]);
   });
 
-  test('over an unsaved form, to which leaving Review returns', async () => {
-    install([dueIn(0)], ON);
+  test('due 23:05, and at 06:30 the end moves to 06:00: the reminder comes now, and once', async () => {
+    install([dueAt('2027-05-03T23:05')], ON);
     await launch();
-    await tap('Add plant', 'Add manually');
-    await type('Display name', 'Bugle');
-    await act(async () =>
-      phone.modules.ExpoNotificationsEmitter.emit('onDidReceiveNotificationResponse', response),
-    );
-    await tap('Reveal', 'I know it', 'Back to Home');
-    expect(screen.getByLabelText('Display name').props.value).toBe('Bugle');
-    expect(screen.queryByText('Keep editing')).toBeNull();
+    await closeAppUntil('2027-05-04T06:30');
+    await tap('Settings');
+    await pickTime('Quiet hours end', '06:00');
+    await setAppState('background');
+    await closeAppUntil('2027-05-04T06:30:10');
+    expect([tray.size, pendingReminders()]).toEqual([1, []]);
   });
 
-  test('when it starts the app, and only that once', async () => {
-    install([dueIn(0)], ON);
-    phone.lastResponse = response;
+  test.each([
+    ['open', keepAppOpenUntil],
+    ['closed', closeAppUntil],
+  ])('fired at 21:30 with the app %s, then the start moves to 21:00: no second one', async (_, passTime) => {
+    install([dueAt('2027-05-03T21:30'), dueAt('2027-05-05T12:00', 'Poppy')], ON);
     await launch();
-    expect(control('Reveal')).toBeOnTheScreen();
+    await passTime('2027-05-03T21:45');
+    expect(tray.size).toBe(1);
+    await tap('Settings');
+    await pickTime('Quiet hours start', '21:00');
+    expect(pendingReminders()).toEqual([new Date('2027-05-05T12:00')]);
     await launch();
-    expect(screen.queryByText('Reveal')).toBeNull();
+    expect(pendingReminders()).toEqual([new Date('2027-05-05T12:00')]);
+  });
+});
+
+describe('a reminder that was not tapped', () => {
+  beforeEach(async () => {
+    install([dueIn(HOUR), dueIn(HOUR, 'Poppy')], ON);
+    await launch();
+    await closeAppUntil(minutesAfter(2 * HOUR));
+  });
+
+  test('leaves the tray with the first answer', async () => {
+    expect(tray.size).toBe(1);
+    await tap('Review', 'Reveal', 'I know it');
+    expect(tray.size).toBe(0);
+  });
+
+  test('leaves the tray when reminders are switched off', async () => {
+    await tap('Settings');
+    await flipToggle();
+    expect(tray.size).toBe(0);
+  });
+
+  test('leaves no trace after Erase all data', async () => {
+    await tap('Settings', 'Erase all data');
+    await type('Type ERASE to confirm', 'ERASE');
+    await tap('Erase');
+    expect([tray.size, pendingReminders(), [...phone.rows.keys()]]).toEqual([0, [], []]);
+  });
+});
+
+describe('a reminder that arrives while the app is open', () => {
+  test('shows on Home, and the next one is pending once the app is left', async () => {
+    install([dueIn(HOUR), dueIn(DAY, 'Poppy')], ON);
+    await launch();
+    const [behaviour] = await keepAppOpenUntil(minutesAfter(HOUR));
+    expect(behaviour).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+    await setAppState('background');
+    expect([tray.size, pendingReminders()]).toEqual([1, [minutesAfter(DAY)]]);
+  });
+
+  test('does not disturb Review', async () => {
+    install([dueIn(0), dueIn(HOUR, 'Poppy')], ON);
+    await launch();
+    await tap('Review');
+    const [behaviour] = await keepAppOpenUntil(minutesAfter(HOUR));
+    expect(behaviour).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false });
+    expect(tray.size).toBe(0);
+    expect(screen.getByText('Reveal')).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,10 @@ import { askFor, permission, phone } from './phone';
 
 const isAndroid = Platform.OS === 'android';
 
+/** The identifiers of the notifications on show. */
+export const tray = new Set();
+beforeEach(() => tray.clear());
+
 export const ExpoNotificationChannelManager = {
   setNotificationChannelAsync: async (id) => void phone.channels.add(id),
 };
@@ -25,6 +29,10 @@ export const ExpoNotificationScheduler = {
     return identifier;
   },
   cancelScheduledNotificationAsync: async (identifier) => void phone.scheduled.delete(identifier),
+};
+
+export const ExpoNotificationPresenter = {
+  dismissNotificationAsync: async (identifier) => void tray.delete(identifier),
 };
 
 export const ExpoNotificationsEmitter = {
