@@ -1,37 +1,43 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppError } from '../domain/AppError';
 import * as reminders from '../services/reminders';
 import { actions, store } from '../store';
 import { useForeground } from './useForeground';
 import { useTask } from './useTask';
+import { useUntilSettingsChange } from './useUntilSettingsChange';
+
+const isOn = () => store.getState().settings.remindersOn;
 
 /** The reminders switch, kept true to what the system allows, which can change outside the app. */
 export function useReminderSetting() {
   const [isPunctual, setPunctual] = useState(true);
-  const { run, error } = useTask('reminderFailed');
+  const { run, error: lastError } = useTask('reminderFailed');
+  const error = useUntilSettingsChange(lastError);
 
-  const apply = useCallback(async (isAllowed) => {
-    if (isAllowed !== store.getState().settings.remindersOn)
-      await actions.changeSettings({ remindersOn: isAllowed });
-    if (!isAllowed) throw new AppError('notificationsRefused');
-    setPunctual(await reminders.isPunctual());
-  }, []);
+  async function followSystem() {
+    if (await reminders.hasPermission()) return setPunctual(await reminders.isPunctual());
+    if (isOn()) await actions.changeSettings({ remindersOn: false });
+    throw new AppError('notificationsRefused');
+  }
 
-  const recheck = useCallback(() => {
-    if (store.getState().settings.remindersOn) run(async () => apply(await reminders.hasPermission()));
-  }, [run, apply]);
+  async function switchOn() {
+    if (await reminders.askPermission()) await actions.changeSettings({ remindersOn: true });
+    await followSystem();
+  }
 
-  useEffect(recheck, [recheck]);
+  function recheck() {
+    if (isOn() || error?.code === 'notificationsRefused') run(followSystem);
+  }
+
+  const onOpen = useEffectEvent(recheck);
+  useEffect(() => onOpen(), []);
   useForeground(recheck);
 
   return {
     isSupported: reminders.isSupported,
     isPunctual,
     error,
-    switchTo: (on) =>
-      run(async () =>
-        on ? apply(await reminders.askPermission()) : actions.changeSettings({ remindersOn: false }),
-      ),
+    switchTo: (on) => run(on ? switchOn : () => actions.changeSettings({ remindersOn: false })),
     askToBePunctual: () => run(async () => setPunctual(await reminders.askToBePunctual())),
   };
 }

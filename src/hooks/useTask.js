@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { asAppError } from '../domain/AppError';
+import { logError } from '../services/log';
 
 /** Runs one async task at a time, ignoring a second tap, and keeps its failure for the screen to show. */
 export function useTask(failureCode = 'writeFailed') {
@@ -16,6 +17,7 @@ export function useTask(failureCode = 'writeFailed') {
         await task();
       } catch (failure) {
         error = asAppError(failure, failureCode);
+        logError(`running a task (${error.code})`, error);
       }
       isRunning.current = false;
       setState({ isBusy: false, error });

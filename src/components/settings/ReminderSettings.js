@@ -2,15 +2,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useReminderSetting } from '../../hooks/useReminderSetting';
+import { useUntilSettingsChange } from '../../hooks/useUntilSettingsChange';
 import { t } from '../../i18n';
+import { logError } from '../../services/log';
 import { actions, store } from '../../store';
 import { row, space } from '../../styles/theme';
 import { Button } from '../Button';
 import { ErrorNotice, Notice } from '../Notice';
 import { Section } from '../Section';
 import { Text } from '../Text';
+import { SwitchRow } from './SwitchRow';
 import { TimeInput } from './TimeInput';
-import { Toggle } from './Toggle';
 
 export function ReminderSettings() {
   const isOn = useStore(store, (state) => state.settings.remindersOn);
@@ -18,7 +20,7 @@ export function ReminderSettings() {
   const { isSupported, isPunctual, error, switchTo, askToBePunctual } = useReminderSetting();
   return (
     <Section title={t('settings.reminders')}>
-      <Toggle label={t('settings.dueReminders')} isOn={isOn} disabled={!isSupported} onChange={switchTo} />
+      <SwitchRow label={t('settings.dueReminders')} isOn={isOn} disabled={!isSupported} onChange={switchTo} />
       <Text variant="small">{t(isSupported ? 'settings.remindersHelp' : 'settings.needsPhone')}</Text>
       <ErrorNotice error={error ?? (isOn ? schedulingError : null)} />
       {isOn && !isPunctual && (
@@ -32,9 +34,14 @@ export function ReminderSettings() {
 
 export function QuietHoursSettings() {
   const settings = useStore(store, (state) => state.settings);
-  const [error, setError] = useState(null);
+  const [lastError, setLastError] = useState(null);
+  const error = useUntilSettingsChange(lastError);
   // Not a useTask: a picker's wheel reports faster than storage writes, and the last value must not be dropped.
-  const change = (changes) => actions.changeSettings(changes).then(() => setError(null), setError);
+  const change = (changes) =>
+    actions.changeSettings(changes).catch((failure) => {
+      logError('saving quiet hours', failure);
+      setLastError(failure);
+    });
   return (
     <Section title={t('settings.quietHours')}>
       {['quietStart', 'quietEnd'].map((field) => (

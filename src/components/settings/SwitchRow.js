@@ -1,0 +1,36 @@
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { colors, pressed, row, space, TARGET_SIZE } from '../../styles/theme';
+import { Text } from '../Text';
+
+/** The system's switch is under 48 px tall, so the whole row takes the taps and speaks for it. */
+export function SwitchRow({ label, isOn, disabled, onChange }) {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      disabled={disabled}
+      onPress={() => onChange(!isOn)}
+      style={(state) => [styles.row, state.pressed && pressed]}
+    >
+      <Text variant="strong" color={disabled ? colors.muted : undefined} style={styles.label}>
+        {label}
+      </Text>
+      <View aria-hidden style={styles.untouchable}>
+        <Switch
+          value={isOn}
+          disabled={disabled}
+          thumbColor={colors.surface}
+          trackColor={{ false: disabled ? colors.line : colors.outline, true: colors.violet }}
+          ios_backgroundColor={colors.outline}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...row, gap: space.m, minHeight: TARGET_SIZE },
+  label: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
+});
