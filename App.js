@@ -4,13 +4,19 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStartup } from './src/hooks/useStartup';
 import { RootStack } from './src/navigation/RootStack';
 import { CrashScreen, LoadFailedScreen } from './src/screens/FailureScreen';
+import { clearAddress } from './src/services/address';
+import { logError } from './src/services/log';
 
 export default function App() {
   const status = useStartup();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      <ErrorBoundary FallbackComponent={CrashScreen}>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={(error) => logError('drawing a screen', error)}
+        onReset={clearAddress}
+      >
         {status === 'ready' && <RootStack />}
         {status === 'failed' && <LoadFailedScreen />}
       </ErrorBoundary>

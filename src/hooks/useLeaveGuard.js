@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { holdPage } from '../services/address';
 
 /** While `hasChanges`, holds back any way of leaving the screen until the learner has been asked. */
 export function useLeaveGuard(hasChanges) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   const route = useRoute();
+  const heldPage = useRef(null);
 
   usePreventRemove(hasChanges, ({ data }) => {
     const { routes, index } = navigation.getState();
@@ -16,16 +17,21 @@ export function useLeaveGuard(hasChanges) {
     else setHeldAction(data.action);
   });
 
+  // iOS can freeze when its own swipe back is refused and a dialog opens. SwipeBack takes its place.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !hasChanges }), [navigation, hasChanges]);
+
   useEffect(() => {
-    if (Platform.OS !== 'web' || !hasChanges) return undefined;
-    const askFirst = (event) => event.preventDefault();
-    window.addEventListener('beforeunload', askFirst);
-    return () => window.removeEventListener('beforeunload', askFirst);
+    if (!hasChanges) return undefined;
+    heldPage.current = holdPage();
+    return heldPage.current.release;
   }, [hasChanges]);
 
-  const stay = () => setHeldAction(null);
+  function stay() {
+    setHeldAction(null);
+    heldPage.current.restoreAddress();
+  }
   function leave() {
-    stay();
+    setHeldAction(null);
     navigation.dispatch(heldAction);
   }
   return { isAsking: heldAction !== null, stay, leave };

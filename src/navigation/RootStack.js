@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { t } from '../i18n';
@@ -13,6 +14,8 @@ import { ReviewScreen } from '../screens/ReviewScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SortScreen } from '../screens/SortScreen';
 import { colors } from '../styles/theme';
+import { linking } from './linking';
+import { SwipeBack } from './SwipeBack';
 import { useInterruptedForm } from './useInterruptedForm';
 import { useReminderTaps } from './useReminderTaps';
 
@@ -22,6 +25,7 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.violet, background: colors.page },
 };
 const DOCUMENT_TITLE = { formatter: () => t('appName') };
+const SCREEN_LAYOUT = Platform.select({ ios: (props) => <SwipeBack {...props} /> });
 
 // Functions, so that a screen's code does not run before the screen is opened.
 const SCREENS = {
@@ -47,10 +51,11 @@ export function RootStack() {
     <NavigationContainer
       ref={navigation}
       theme={THEME}
+      linking={Platform.select({ web: linking })}
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={SCREEN_LAYOUT}>
         {Object.entries(SCREENS).map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}

@@ -1,0 +1,5 @@
+// A phone app has no address, and cannot be left by a reload or a closed tab.
+
+export const clearAddress = () => {};
+
+export const holdPage = () => ({ restoreAddress() {}, release() {} });
