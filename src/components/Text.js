@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { typography } from '../styles/typography';
 
@@ -7,7 +6,7 @@ const HEADING_VARIANTS = ['display', 'title', 'section', 'name'];
 const MAX_HEADING_SCALE = 1.5;
 
 /** `variant` names a style in typography.js. `level` makes the text a heading. */
-export const Text = memo(function Text({ variant = 'body', level, color, style, ...props }) {
+export function Text({ variant = 'body', level, color, style, ...props }) {
   return (
     <NativeText
       role={level ? 'heading' : undefined}
@@ -17,4 +16,4 @@ export const Text = memo(function Text({ variant = 'body', level, color, style, 
       {...props}
     />
   );
-});
+}

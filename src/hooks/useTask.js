@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { asAppError } from '../domain/AppError';
 import { logError } from '../services/log';
 
@@ -7,23 +7,20 @@ export function useTask(failureCode = 'writeFailed') {
   const isRunning = useRef(false);
   const [state, setState] = useState({ isBusy: false, error: null });
 
-  const run = useCallback(
-    async (task) => {
-      if (isRunning.current) return;
-      isRunning.current = true;
-      setState({ isBusy: true, error: null });
-      let error = null;
-      try {
-        await task();
-      } catch (failure) {
-        error = asAppError(failure, failureCode);
-        logError(`running a task (${error.code})`, error);
-      }
-      isRunning.current = false;
-      setState({ isBusy: false, error });
-    },
-    [failureCode],
-  );
+  async function run(task) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setState({ isBusy: true, error: null });
+    let error = null;
+    try {
+      await task();
+    } catch (failure) {
+      error = asAppError(failure, failureCode);
+      logError(`running a task (${error.code})`, error);
+    }
+    isRunning.current = false;
+    setState({ isBusy: false, error });
+  }
 
   return { ...state, run };
 }

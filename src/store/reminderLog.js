@@ -1,9 +1,8 @@
 import { EMPTY_LOG } from '../domain/reminder';
 import { logError } from '../services/log';
+import { encode } from './format';
 
 const LOG_KEY = 'flowers/reminder';
-
-const encodeLog = (log) => JSON.stringify({ version: 1, ...log });
 
 function decodeLog(text) {
   if (!text) return EMPTY_LOG;
@@ -27,10 +26,10 @@ export function createReminderLog(storage) {
     },
 
     async write(log) {
-      if (encodeLog(log) === encodeLog(current)) return;
+      if (encode(log) === encode(current)) return;
       current = log;
       try {
-        await (log === EMPTY_LOG ? storage.removeItem(LOG_KEY) : storage.setItem(LOG_KEY, encodeLog(log)));
+        await (log === EMPTY_LOG ? storage.removeItem(LOG_KEY) : storage.setItem(LOG_KEY, encode(log)));
       } catch (error) {
         logError('writing the reminder log', error);
       }

@@ -1,17 +1,18 @@
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
-import { colors, pressed, row, space, TARGET_SIZE } from '../../styles/theme';
+import { StyleSheet, Switch, View } from 'react-native';
+import { colors, row, space, TARGET_SIZE } from '../../styles/theme';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 /** The system's switch is under 48 px tall, so the whole row takes the taps and speaks for it. */
 export function SwitchRow({ label, isOn, disabled, onChange }) {
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
       disabled={disabled}
       onPress={() => onChange(!isOn)}
-      style={(state) => [styles.row, state.pressed && pressed]}
+      style={styles.row}
     >
       <Text variant="strong" color={disabled ? colors.muted : undefined} style={styles.label}>
         {label}
@@ -25,7 +26,7 @@ export function SwitchRow({ label, isOn, disabled, onChange }) {
           ios_backgroundColor={colors.outline}
         />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 
