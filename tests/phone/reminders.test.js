@@ -36,7 +36,7 @@ test('missing the last card at step 6, then Undo: card, history, lapses and remi
   const before = [new Map(phone.rows), pendingReminders()];
   await tap('Review', 'Reveal', "I don't know");
   expect(pendingReminders()[0] < minutesAfter(6)).toBe(true);
-  await tap('Undo, Daisy');
+  await tap('Undo');
   expect([phone.rows, pendingReminders()]).toEqual(before);
 });
 
