@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { Linking, View } from 'react-native';
 import { Button } from '../components/Button';
-import { Dialog } from '../components/Dialog';
+import { ConfirmedAction } from '../components/ConfirmedAction';
 import { ErrorNotice, Notice } from '../components/Notice';
 import { AnswerHistory } from '../components/plant/AnswerHistory';
 import { CardStatus } from '../components/plant/CardStatus';
@@ -33,32 +32,6 @@ function Source({ sourceId }) {
         style={styles.link}
       />
       <ErrorNotice error={error} />
-    </>
-  );
-}
-
-/** A button for `action` ('reset' or 'delete') that asks first, and keeps its question open if `perform` fails. */
-function ConfirmedAction({ action, name, perform, ...buttonProps }) {
-  const [isAsking, setAsking] = useState(false);
-  const { run, error } = useTask();
-  const close = () => setAsking(false);
-  return (
-    <>
-      <Button label={t(`detail.${action}`)} onPress={() => setAsking(true)} {...buttonProps} />
-      {isAsking && (
-        <Dialog
-          title={t(`detail.${action}Title`)}
-          message={t(`detail.${action}Body`, { name })}
-          confirm={{
-            variant: 'red',
-            label: t(`detail.${action}Confirm`),
-            onPress: () => run(() => perform().then(close)),
-          }}
-          onCancel={close}
-        >
-          <ErrorNotice error={error} />
-        </Dialog>
-      )}
     </>
   );
 }

@@ -28,8 +28,10 @@ export function PlantEditorScreen({ navigation, route: { params = {} } }) {
   // In an effect, so that the leave guard has let go by then.
   useEffect(() => {
     if (!isSaved) return;
+    const stack = navigation.getState();
     if (original) navigation.goBack();
-    else navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name: 'Deck' }] });
+    // With the stack's key kept, the browser's history is cut back too.
+    else navigation.reset({ ...stack, index: 1, routes: [stack.routes[0], { name: 'Deck' }] });
   }, [isSaved, original, navigation]);
 
   const showFirstError = useEffectEvent(() => {

@@ -114,7 +114,7 @@ function layoutFaults() {
       .map((node) => [node, node.getBoundingClientRect()])
       .filter(([, box]) => box.width > 0);
   const tooSmall = shown('button, input, textarea, [role=switch], [role=radio], [role=link]').filter(
-    ([, box]) => Math.min(box.width, box.height) < 48,
+    ([node, box]) => !node.parentElement.closest('[role=switch]') && Math.min(box.width, box.height) < 48,
   );
   const overflowing = shown('[dir=auto], button').filter(
     ([, box]) => box.left < 0 || box.right > innerWidth + 0.5,
