@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Calls a stable `listener` each time the app comes back to the foreground. */
+/** Calls `listener` each time the app comes back to the foreground. */
 export function useForeground(listener) {
+  const onReturn = useEffectEvent(listener);
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && onReturn());
     return () => subscription.remove();
-  }, [listener]);
+  }, []);
 }

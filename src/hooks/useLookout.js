@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { AppState } from 'react-native';
 import { nextDueAt } from '../domain/deck';
 import { store } from '../store';
+import { useForeground } from './useForeground';
 
 const MINUTE_MS = 60_000;
 
@@ -14,27 +14,28 @@ export function useLookout({ deck, now }, look, periodMs = MINUTE_MS) {
   const navigation = useNavigation();
   const wasCovered = useRef(false);
 
-  const lookIfInFront = useEffectEvent(() => {
+  function lookIfInFront() {
     wasCovered.current = !navigation.isFocused();
     if (!wasCovered.current) look();
-  });
+  }
+  const onOccasion = useEffectEvent(lookIfInFront);
+
+  useForeground(lookIfInFront);
 
   useEffect(() => {
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && lookIfInFront());
     const stops = [
-      () => foreground.remove(),
-      store.subscribe((state, before) => state.deck !== before.deck && lookIfInFront()),
-      navigation.addListener('blur', () => lookIfInFront()),
-      navigation.addListener('focus', () => wasCovered.current && lookIfInFront()),
+      store.subscribe((state, before) => state.deck !== before.deck && onOccasion()),
+      navigation.addListener('blur', () => onOccasion()),
+      navigation.addListener('focus', () => wasCovered.current && onOccasion()),
     ];
     return () => stops.forEach((stop) => stop());
   }, [navigation]);
 
   useEffect(() => {
-    if (deck !== store.getState().deck) lookIfInFront();
+    if (deck !== store.getState().deck) onOccasion();
     // The period also keeps a far due time from overflowing the timer, which would fire at once.
     const timer = setTimeout(
-      () => lookIfInFront(),
+      () => onOccasion(),
       Math.min(periodMs, (nextDueAt(deck, now) ?? Infinity) - now),
     );
     return () => clearTimeout(timer);

@@ -9,7 +9,7 @@ import { createReminderLog } from './reminderLog';
  * Keeps the one pending reminder, and the tray, in step with the store. Calls to schedule run in turn and each
  * reads the newest state, so a slow one cannot bring back an old time. `resync` asks the system again.
  */
-export function syncReminder({ store, storage, reminders, now }) {
+export function syncReminder({ store, storage, reminders, now, deviceTimeZone }) {
   const oneAtATime = new Mutex();
   const reminderLog = createReminderLog(storage);
   let planInForce = null;
@@ -18,7 +18,7 @@ export function syncReminder({ store, storage, reminders, now }) {
     const log = logAsOf(await reminderLog.read(), now());
     const { status, deck, settings } = store.getState();
     if (status !== 'ready') return;
-    const next = nextReminder(deck, settings, log, now());
+    const next = nextReminder(deck, { ...settings, timeZone: deviceTimeZone() }, log, now());
     const plan = JSON.stringify([settings.remindersOn, next]);
     if (plan === planInForce && !force) return;
 

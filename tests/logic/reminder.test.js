@@ -8,7 +8,8 @@ import { DAY, HOUR, makeRecord, minutesAfter, START } from '../support/records';
 import { deferred, settle, startWith } from './support/memoryDevice';
 
 // Times without an offset are Paris time.
-const ON = { ...DEFAULT_SETTINGS, remindersOn: true };
+const timeZone = 'Europe/Paris';
+const ON = { ...DEFAULT_SETTINGS, remindersOn: true, timeZone };
 const dueAt = (time) => makeRecord(time, { step: 1, dueIn: (new Date(time) - START) / 60_000 });
 
 describe('quiet hours', () => {
@@ -21,8 +22,10 @@ describe('quiet hours', () => {
     ['13:00', '15:30', '2027-05-04T23:00', '2027-05-04T23:00'],
     ['08:00', '08:00', '2027-05-04T08:00', '2027-05-04T08:00'],
     ['22:00', '02:30', '2027-10-31T02:15+01:00', '2027-10-31T02:30+01:00'],
+    ['22:00', '02:30', '2027-10-31T01:15+02:00', '2027-10-31T02:30+02:00'],
+    ['22:00', '02:30', '2027-03-28T01:15+01:00', '2027-03-28T03:30+02:00'],
   ])('%s to %s move %s to %s', (quietStart, quietEnd, from, to) => {
-    expect(shiftOutOfQuietHours(new Date(from), { quietStart, quietEnd })).toEqual(new Date(to));
+    expect(shiftOutOfQuietHours(new Date(from), { quietStart, quietEnd, timeZone })).toEqual(new Date(to));
   });
 
   test('Paris, 2027-03-27 12:00, plus 24 hours: due 13:00 on the 28th, and quiet hours still end at 07:00', () => {
@@ -48,7 +51,7 @@ describe('the next reminder', () => {
   test('is the earliest shifted due time that is still ahead', () => {
     const dueTimes = fc.array(fc.integer({ min: -2 * DAY, max: 2 * DAY }));
     const property = fc.property(dueTimes, clockTime, clockTime, (times, quietStart, quietEnd) => {
-      const settings = { remindersOn: true, quietStart, quietEnd };
+      const settings = { ...ON, quietStart, quietEnd };
       const deck = buildDeck(times.map((dueIn, index) => makeRecord(`p${index}`, { step: 1, dueIn })));
       const ahead = times
         .map((minutes) => shiftOutOfQuietHours(minutesAfter(minutes), settings))
@@ -104,7 +107,13 @@ describe('keeping the system in step', () => {
       dismiss: async () => {},
     };
     const storage = { ...app.device.storage, ...logStorage };
-    const sync = syncReminder({ store: app.store, storage, reminders, now: app.device.now });
+    const sync = syncReminder({
+      store: app.store,
+      storage,
+      reminders,
+      now: app.device.now,
+      deviceTimeZone: () => timeZone,
+    });
     await app.actions.changeSettings({ remindersOn: true });
     return { ...app, ...sync, system };
   }

@@ -40,6 +40,18 @@ test('missing the last card at step 6, then Undo: card, history, lapses and remi
   expect([phone.rows, pendingReminders()]).toEqual(before);
 });
 
+// Date stays in Paris throughout, as on Hermes.
+test('quiet hours follow a move to another time zone', async () => {
+  install([dueIn(5 * HOUR)], ON);
+  await launch();
+  phone.timeZone = 'Asia/Tokyo';
+  await setAppState('active');
+  expect(pendingReminders()).toEqual([new Date('2027-05-04T07:00+09:00')]);
+  await tap('Settings');
+  await pickTime('Quiet hours end', '07:30+09:00');
+  expect(pendingReminders()).toEqual([new Date('2027-05-04T07:30+09:00')]);
+});
+
 test('the reminder follows a reset and a delete', async () => {
   install([dueIn(HOUR), dueIn(DAY, 'Poppy')], ON);
   await launch();

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 import { atClockTime, clockTimeOf } from '../../domain/quietHours';
-import { formatTime } from '../../i18n/time';
+import { deviceTimeZone, formatTime } from '../../i18n/time';
 import { colors } from '../../styles/theme';
 import { Button } from '../Button';
 
@@ -15,8 +15,8 @@ export function TimeInput({ label, value, onChange }) {
   const navigation = useNavigation();
   const picker = {
     mode: 'time',
-    value: atClockTime(PLAIN_DAY, value),
-    onValueChange: (_event, date) => onChange(clockTimeOf(date)),
+    value: atClockTime(PLAIN_DAY, value, deviceTimeZone()),
+    onValueChange: (_event, date) => onChange(clockTimeOf(date, deviceTimeZone())),
   };
   if (Platform.OS === 'ios') {
     return (

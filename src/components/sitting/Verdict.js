@@ -36,13 +36,13 @@ const marked = (runs) =>
 
 function Slip({ typed, name }) {
   const runs = markDifferences(typed, name);
-  const [before, after] = t('review.match.almost', { typed: '\n' }).split('\n');
+  const [before, ...after] = t('review.match.almost', { typed }).split(typed);
   return (
     <>
       {before}
       {marked(runs.typed)}
-      {`${after}:\n`}
-{marked(runs.name)}
+      {`${after.join(typed)}:\n`}
+      {marked(runs.name)}
     </>
   );
 }
