@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { logError } from '../services/log';
 import { recoverPicture } from '../services/picturePicker';
 import { actions } from '../store';
 
+const log = (error) => logError('reopening an interrupted form', error);
+
 async function reopenInterruptedForm(navigation) {
-  const [form, pictureUri] = await Promise.all([
-    actions.takeFormBack().catch(() => null),
-    recoverPicture().catch(() => null),
-  ]);
+  const form = await actions.takeFormBack().catch(log);
+  const pictureUri = await recoverPicture({ wasPicking: Boolean(form) }).catch(log);
   if (!form && !pictureUri) return;
   const recovered = { values: form?.values, pictureUri };
   navigation.navigate('PlantEditor', { plantId: form?.plantId, species: form?.species, recovered });

@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { USER_AGENT } from '../config/species';
+import { logError } from './log';
 
+const PICKER_FOLDER = 'ImagePicker';
 // The first two are where expo-image-picker and expo-image-manipulator leave their files.
-const FOLDERS = ['ImagePicker', 'ImageManipulator', 'downloads', 'exports'];
+const FOLDERS = [PICKER_FOLDER, 'ImageManipulator', 'downloads', 'exports'];
 
 function removeFolder(name) {
   const folder = new Directory(Paths.cache, name);
@@ -17,13 +19,23 @@ export function newFile(folderName, fileName, { replacingOthers = false } = {}) 
   return new File(folder, fileName);
 }
 
+export const readBytes = (uri) => new File(uri).bytes();
+
+/** What the camera and the gallery have left in the cache, newest first. */
+export function pickerFiles() {
+  const folder = new Directory(Paths.cache, PICKER_FOLDER);
+  return folder.exists ? folder.list().sort((a, b) => b.lastModified - a.lastModified) : [];
+}
+
 /** Deletes a file in the app's cache. Any other, such as one in the learner's gallery, is left alone. */
 export function discard(uri) {
   if (!uri.startsWith(Paths.cache.uri)) return;
   try {
-    new File(uri).delete();
-  } catch {
-    // Already gone, or left for the system, which clears the cache.
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  } catch (error) {
+    // Left for the system, which clears the cache.
+    logError('deleting a temporary file', error);
   }
 }
 

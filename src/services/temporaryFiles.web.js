@@ -2,6 +2,11 @@
 
 export const discard = (uri) => URL.revokeObjectURL(uri);
 
+export async function readBytes(uri) {
+  const blob = await (await fetch(uri)).blob();
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 export async function download(url, signal) {
   const response = await fetch(url, { signal, cache: 'no-store' });
   if (!response.ok) throw new Error(`The download answered ${response.status}`);

@@ -112,3 +112,17 @@ test('a file that is no picture gets a message that says so', async ({ app, page
     await app.tap('Back', 'Back');
   }
 });
+
+for (const type of ['image/jpeg', 'image/png', 'image/webp']) {
+  test(`an ${type} that was cut short gets a message that says so`, async ({ app, page }) => {
+    await app.open();
+    const file = await draw(page, { width: 1800, height: 1200, type });
+    await app.tap('Add plant', 'Add manually');
+    await app.pickFile('Choose from gallery', {
+      ...file,
+      buffer: file.buffer.subarray(0, file.buffer.length / 2),
+    });
+    await expect(page.getByRole('alert')).toContainText('cut short');
+    await expect(app.picture()).toHaveCount(0);
+  });
+}

@@ -6,7 +6,7 @@ jest.mock('expo-asset', () => ({
     fromModule: () => ({
       uri: 'bundled-picture',
       downloadAsync: async () => ({
-        localUri: require('./support/fakeMedia').writeCached('assets', { width: 800, height: 600 }),
+        localUri: require('./support/fakeMedia').cachePhoto('assets', { width: 800, height: 600 }),
       }),
     }),
   },
