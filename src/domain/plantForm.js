@@ -6,14 +6,24 @@ import { foldText } from './names/fold';
 const LIST_SEPARATOR = /[,;、，；､،\n]/;
 // One character can stack any number of accents; this bounds what is stored.
 const MAX_UNITS_PER_CHARACTER = 16;
+const LONGEST = {
+  displayName: MAX_DISPLAY_NAME,
+  altNames: MAX_ALT_NAMES * MAX_OTHER_NAME,
+  scientificName: MAX_OTHER_NAME,
+  note: MAX_NOTE,
+};
+
+/** The most UTF-16 units that a field takes in. More could never be saved, and can take minutes to lay out. */
+export const MAX_INPUT_UNITS = MAX_NOTE * MAX_UNITS_PER_CHARACTER;
 
 const isBlank = (text) => foldText(text) === '';
 const orNull = (text) => (isBlank(text) ? null : text.trim());
 
 function checkLength(text, max, code = 'tooLong') {
   if (text === null) return null;
-  const isTooLong = text.length > max * MAX_UNITS_PER_CHARACTER || countGraphemes(text) > max;
-  return isTooLong ? new AppError(code, { values: { max } }) : null;
+  const excess = countGraphemes(text) - max;
+  if (excess > 0) return new AppError(code, { values: { max, excess } });
+  return text.length > max * MAX_UNITS_PER_CHARACTER ? new AppError('tooManyMarks') : null;
 }
 
 function splitAltNames(text) {
@@ -32,6 +42,13 @@ function checkAltNames(names) {
   return names.map((name) => checkLength(name, MAX_OTHER_NAME, 'altNameTooLong')).find(Boolean);
 }
 
+const fieldsOf = (values) => ({
+  displayName: orNull(values.displayName),
+  altNames: splitAltNames(values.altNames),
+  scientificName: orNull(values.scientificName),
+  note: orNull(values.note),
+});
+
 /** The editor's text fields, filled from a plant or from the part of one that is known. */
 export function formValuesOf({ displayName, altNames = [], scientificName, note } = {}) {
   return {
@@ -42,14 +59,15 @@ export function formValuesOf({ displayName, altNames = [], scientificName, note 
   };
 }
 
+/** The refusal of a paste that is too large for the field to hold, or null. */
+export function checkInput(field, text) {
+  const values = { max: LONGEST[field] };
+  return text.length > MAX_INPUT_UNITS ? new AppError('pasteTooLong', { values }) : null;
+}
+
 /** Typed text as a plant's `fields`, and an AppError under `errors` for each field that breaks a rule. */
 export function readPlantForm(values, { hasPicture }) {
-  const fields = {
-    displayName: orNull(values.displayName),
-    altNames: splitAltNames(values.altNames),
-    scientificName: orNull(values.scientificName),
-    note: orNull(values.note),
-  };
+  const fields = fieldsOf(values);
   const checks = {
     picture: hasPicture ? null : new AppError('pictureRequired'),
     displayName: fields.displayName
@@ -60,4 +78,11 @@ export function readPlantForm(values, { hasPicture }) {
     note: checkLength(fields.note, MAX_NOTE),
   };
   return { fields, errors: Object.fromEntries(Object.entries(checks).filter(([, error]) => error)) };
+}
+
+/** Those of `fields` that differ from what the form opened with. */
+export function changedFields(fields, initialValues) {
+  const before = fieldsOf(initialValues);
+  const isChanged = ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field]);
+  return Object.fromEntries(Object.entries(fields).filter(isChanged));
 }

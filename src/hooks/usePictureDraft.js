@@ -3,35 +3,38 @@ import { useStore } from 'zustand';
 import { resizePicture } from '../services/pictureResizer';
 import { SpeciesReference } from '../services/species';
 import { discard } from '../services/temporaryFiles';
+import { createPhotoOffer } from '../store/photoOffer';
 import { createPictureDraft } from '../store/pictureDraft';
 
-const fetchImage = (url) => SpeciesReference.fetchImage(url);
+const fetchImage = (url, signal) => SpeciesReference.fetchImage(url, signal);
 
-/** The editor's picture, and the photos that the reference offers for `species`. */
+/**
+ * The editor's picture, and the reference's photos. Those of a chosen `species` are fetched at once, and
+ * the first is suggested. Nothing about any other plant is sent before `lookForPhotos`.
+ */
 export function usePictureDraft({ species, recoveredUri }) {
-  const [controls] = useState(() => createPictureDraft({ resize: resizePicture, discard, fetchImage }));
-  const [offer, setOffer] = useState({ status: 'loading', photos: species?.imageUrl ? [species] : [] });
+  const [chooser] = useState(() => createPictureDraft({ resize: resizePicture, discard, fetchImage }));
+  const [finder] = useState(() =>
+    createPhotoOffer({ reference: SpeciesReference, suggest: species && chooser.suggest }),
+  );
+  const [retries, setRetries] = useState(0);
 
   useEffect(() => {
-    if (recoveredUri) controls.chooseFile(recoveredUri);
-    else if (species?.imageUrl) controls.chooseReferencePhoto(species);
-    return controls.abandon;
-  }, [controls, species, recoveredUri]);
+    if (recoveredUri) chooser.chooseFile(recoveredUri);
+    if (species) finder.lookFor(species);
+    return () => {
+      chooser.abandon();
+      finder.abandon();
+    };
+  }, [chooser, finder, species, recoveredUri]);
 
-  useEffect(() => {
-    if (!species) return undefined;
-    const request = new AbortController();
-    SpeciesReference.photos(species.sourceId, request.signal).then(
-      (photos) => {
-        if (request.signal.aborted) return;
-        const others = photos.filter(({ imageUrl }) => imageUrl !== species.imageUrl);
-        setOffer({ status: 'loaded', photos: species.imageUrl ? [species, ...others] : others });
-        if (others.length > 0 && !controls.hasChosen()) controls.chooseReferencePhoto(others[0]);
-      },
-      () => !request.signal.aborted && setOffer((shown) => ({ ...shown, status: 'failed' })),
-    );
-    return () => request.abort();
-  }, [controls, species]);
+  function retry() {
+    chooser.retry();
+    finder.retry();
+    setRetries((count) => count + 1);
+  }
 
-  return { ...useStore(controls.draft), ...controls, offer: species ? offer : null };
+  const state = useStore(chooser.draft);
+  const offer = useStore(finder.offer);
+  return { ...state, ...chooser, offer, lookForPhotos: finder.lookFor, retry, retries };
 }

@@ -1,14 +1,21 @@
 import { useEffect, useState } from 'react';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { MIN_QUERY_LENGTH, SEARCH_DEBOUNCE_MS } from '../config/species';
+import { foldText } from '../domain/names/fold';
+import { logError } from '../services/log';
 import { SpeciesReference } from '../services/species';
 
-/** `status` is 'idle', 'searching', 'found' or 'failed'. The last results stay while the next are on their way. */
+const beginsWith = (text, start) => foldText(text).startsWith(foldText(start));
+
+/**
+ * `status` is 'idle', 'searching', 'found' or 'failed'. While the next results are on their way, the last
+ * stay only if the query has just grown or shrunk.
+ */
 export function useSpeciesSearch(text) {
   const query = text.trim();
   const isLongEnough = countGraphemes(query) >= MIN_QUERY_LENGTH;
   const [attempt, setAttempt] = useState(0);
-  const [reply, setReply] = useState({ results: [] });
+  const [reply, setReply] = useState({ query: '', results: [] });
 
   useEffect(() => {
     if (!isLongEnough) return undefined;
@@ -18,7 +25,10 @@ export function useSpeciesSearch(text) {
     const timer = setTimeout(() => {
       SpeciesReference.search(query, request.signal).then(
         (results) => settle('found', results),
-        () => settle('failed', []),
+        (error) => {
+          if (!request.signal.aborted) logError('searching for species', error);
+          settle('failed', []);
+        },
       );
     }, SEARCH_DEBOUNCE_MS);
     return () => {
@@ -30,5 +40,10 @@ export function useSpeciesSearch(text) {
   const retry = () => setAttempt(attempt + 1);
   if (!isLongEnough) return { status: 'idle', results: [], retry };
   const isAnswered = reply.query === query && reply.attempt === attempt;
-  return { status: isAnswered ? reply.status : 'searching', results: reply.results, retry };
+  const isSameSearch = beginsWith(query, reply.query) || beginsWith(reply.query, query);
+  return {
+    status: isAnswered ? reply.status : 'searching',
+    results: isSameSearch ? reply.results : [],
+    retry,
+  };
 }

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from '../components/Button';
+import { SpeciesRow } from '../components/editor/SpeciesRow';
 import { Field } from '../components/Field';
-import { ListRow } from '../components/ListRow';
 import { ErrorNotice, Notice } from '../components/Notice';
-import { Leaf, Picture } from '../components/Picture';
 import { Header, Screen } from '../components/Screen';
 import { Text } from '../components/Text';
-import { MIN_QUERY_LENGTH } from '../config/species';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '../config/species';
+import { sameSpeciesFinder } from '../domain/duplicates';
+import { useDeck } from '../hooks/useDeck';
 import { useSpeciesSearch } from '../hooks/useSpeciesSearch';
 import { t } from '../i18n';
 import { store } from '../store';
@@ -23,15 +24,11 @@ function statusText(status, results) {
 function SpeciesSearch({ onChoose }) {
   const [query, setQuery] = useState('');
   const { status, results, retry } = useSpeciesSearch(query);
+  const deck = useDeck();
+  const findInDeck = sameSpeciesFinder(deck);
 
   const renderSpecies = ({ item: species }) => (
-    <ListRow
-      thumbnail={species.thumbnailUrl ? <Picture uri={species.thumbnailUrl} /> : <Leaf />}
-      name={species.name}
-      onPress={() => onChoose(species)}
-    >
-      <Text variant="latin">{species.scientificName}</Text>
-    </ListRow>
+    <SpeciesRow species={species} isInDeck={findInDeck(species) !== null} onPress={() => onChoose(species)} />
   );
 
   return (
@@ -43,6 +40,8 @@ function SpeciesSearch({ onChoose }) {
           help={statusText(status, results)}
           value={query}
           onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          autoFocus
           autoCapitalize="none"
           enterKeyHint="search"
         />

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { PictureChooser } from '../components/editor/PictureChooser';
@@ -6,6 +7,7 @@ import { Field } from '../components/Field';
 import { ErrorNotice, Notice } from '../components/Notice';
 import { Header, Screen, ScrollBody } from '../components/Screen';
 import { MAX_ALT_NAMES } from '../config/limits';
+import { MAX_INPUT_UNITS } from '../domain/plantForm';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { usePlantForm } from '../hooks/usePlantForm';
 import { messageOf, t } from '../i18n';
@@ -18,12 +20,14 @@ const FIELDS = {
   note: { multiline: true, autoCorrect: true },
 };
 
+/** Takes usePlantForm's params, and `focus`, the name of a field to open on. */
 export function PlantEditorScreen({ navigation, route: { params = {} } }) {
   const form = usePlantForm(params);
   const { original, values, errors, saving, duplicate, isSaved, refusals } = form;
   const leaveGuard = useLeaveGuard(form.hasChanges);
   const body = useRef(null);
   const inputs = useRef({});
+  const askedFieldTop = useRef(0);
 
   // In an effect, so that the leave guard has let go by then.
   useEffect(() => {
@@ -43,6 +47,17 @@ export function PlantEditorScreen({ navigation, route: { params = {} } }) {
     if (refusals > 0) showFirstError();
   }, [refusals]);
 
+  // The field's place, its focus and the keyboard come in any order, so each of them scrolls.
+  function showAskedField() {
+    if (!inputs.current[params.focus]?.isFocused()) return;
+    body.current.scrollTo({ y: askedFieldTop.current, animated: false });
+  }
+
+  function placeAskedField({ nativeEvent }) {
+    askedFieldTop.current = nativeEvent.layout.y;
+    showAskedField();
+  }
+
   return (
     <Screen isForm>
       <Header title={t(original ? 'editor.editTitle' : 'editor.newTitle')}>
@@ -54,34 +69,40 @@ export function PlantEditorScreen({ navigation, route: { params = {} } }) {
         />
       </Header>
       <ErrorNotice error={saving.error} style={styles.error} />
-      <ScrollBody ref={body}>
+      <ScrollBody ref={body} onLayout={showAskedField}>
         {params.recovered && <Notice text={t('editor.recovered')} />}
         <PictureChooser
           draft={form.pictureDraft}
           original={original}
-          error={errors.picture}
+          refusal={errors.picture}
           onPick={form.pick}
+          onFindPhotos={original && form.findPhotos}
         />
         {Object.entries(FIELDS).map(([field, props]) => (
-          <Field
-            key={field}
-            ref={(input) => {
-              inputs.current[field] = input;
-            }}
-            label={t(`editor.${field}`)}
-            help={t(`editor.help.${field}`, { maxNames: MAX_ALT_NAMES })}
-            error={messageOf(errors[field])}
-            value={values[field]}
-            onChangeText={(text) => form.setValue(field, text)}
-            readOnly={saving.isBusy}
-            {...props}
-          />
+          <View key={field} onLayout={field === params.focus ? placeAskedField : undefined}>
+            <Field
+              ref={(input) => {
+                inputs.current[field] = input;
+              }}
+              label={t(`editor.${field}`)}
+              help={t(`editor.help.${field}`, { maxNames: MAX_ALT_NAMES })}
+              error={messageOf(errors[field])}
+              value={values[field]}
+              onChangeText={(text) => form.setValue(field, text)}
+              // One over the limit: a huge paste is never laid out, and the form still sees it and refuses it.
+              maxLength={MAX_INPUT_UNITS + 1}
+              readOnly={saving.isBusy}
+              autoFocus={field === params.focus}
+              onFocus={showAskedField}
+              {...props}
+            />
+          </View>
         ))}
       </ScrollBody>
       {duplicate && (
         <Dialog
           title={t('editor.duplicateTitle')}
-          message={t('editor.duplicate', { name: duplicate.displayName })}
+          message={t(`editor.${duplicate.reason}`, { name: duplicate.plant.displayName })}
           confirm={{ label: t('editor.saveAnyway'), onPress: () => form.save({ allowDuplicate: true }) }}
           onCancel={form.cancelDuplicate}
         />

@@ -1,5 +1,6 @@
 import { makeRecord } from '../support/records';
 import { expect, test } from './support/app';
+import { openEditor } from './support/editor';
 
 test('invalid input gets a message beside its field and keeps what was typed', async ({ app }) => {
   await app.open();
@@ -11,7 +12,9 @@ test('invalid input gets a message beside its field and keeps what was typed', a
   await expect(app.field('Alternative names')).toHaveAccessibleDescription(
     'Use at most 5 names. There are 6.',
   );
-  await expect(app.field('Note')).toHaveAccessibleDescription('Use at most 500 characters.');
+  await expect(app.field('Note')).toHaveAccessibleDescription(
+    'Use at most 500 characters. That is 1 too many.',
+  );
   await expect(app.field('Note')).toHaveValue('n'.repeat(501));
   await expect(app.page.getByText('A plant needs a picture')).toBeVisible();
 });
@@ -21,10 +24,7 @@ test('a Japanese name composed near the 60-character limit is not cut while typi
   page,
   context,
 }) => {
-  await app.open([makeRecord('草'.repeat(58), { id: 'long' })]);
-  await app.tap('Deck');
-  await app.row('草草').click();
-  await app.tap('Edit');
+  await openEditor(app, '草草', [makeRecord('草'.repeat(58), { id: 'long' })]);
   await app.field('Display name').press('End');
   const input = await context.newCDPSession(page);
   await input.send('Input.imeSetComposition', { text: 'つゆくさ', selectionStart: 4, selectionEnd: 4 });
@@ -43,4 +43,36 @@ test('a duplicate name warns, and can be cancelled or saved anyway', async ({ ap
   await expect(app.text('2 plants')).toBeVisible();
   await app.tap('Back');
   await expect(app.button('Sort new, 2 to sort')).toBeEnabled();
+});
+
+test('1 MB of Arabic pasted into a field is refused, and what was there stays', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openEditor(app, 'Daisy', [makeRecord('Daisy', { note: 'Lawns' })]);
+  await page.evaluate(() => navigator.clipboard.writeText('زهرة برية '.repeat(60_000)));
+  for (const [label, text] of Object.entries({ 'Display name': 'Daisy', Note: 'Lawns' })) {
+    await app.field(label).press('ControlOrMeta+v');
+    await expect(app.field(label)).toHaveAccessibleDescription(/far too long, so it was left out/);
+    await expect(app.field(label)).toHaveValue(text);
+  }
+  await app.field('Note').press('!');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a note saved in one tab and a name in another are both kept', async ({ app }) => {
+  await openEditor(app, 'Daisy', [makeRecord('Daisy')]);
+  const second = await app.inNewTab();
+  await openEditor(second, 'Daisy');
+  for (const [tab, label, text] of [
+    [app, 'Note', 'Lawns'],
+    [second, 'Display name', 'Lawn daisy'],
+  ]) {
+    await tab.field(label).fill(text);
+    await tab.tap('Save');
+    await expect(tab.button('Edit')).toBeVisible();
+  }
+  expect((await app.records())[0].plant).toMatchObject({ displayName: 'Lawn daisy', note: 'Lawns' });
 });

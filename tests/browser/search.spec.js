@@ -1,12 +1,14 @@
+import { makeRecord } from '../support/records';
 import { taxon } from '../support/taxa';
-import { expect, expectLoaded, PICTURE_PATHS, test } from './support/app';
-import { CORS, interceptSpecies, LARGE_PHOTOS, SEARCH } from './support/species';
+import { expect, expectLoaded, test } from './support/app';
+import { chooseRow } from './support/editor';
+import { CORS, interceptSpecies, search, SEARCH, THUMBNAILS } from './support/species';
 
-async function search(app, query) {
+test('Add plant opens with the keyboard in its field', async ({ app }) => {
   await app.open();
   await app.tap('Add plant');
-  await app.field('Search species').fill(query);
-}
+  await expect(app.field('Search species')).toBeFocused();
+});
 
 test('one character asks nothing, and quick typing asks once', async ({ app, page, context }) => {
   const asked = await interceptSpecies(page);
@@ -55,39 +57,53 @@ for (const [name, fail] of Object.entries(FAILURES)) {
   });
 }
 
-test('a photo without a licence is never fetched, and the licensed ones are offered', async ({
-  app,
-  page,
-}) => {
-  const asked = await interceptSpecies(page);
-  await search(app, 'viola');
-  await app.row('wild pansy').click();
-  await expect(page.getByRole('radio')).toHaveCount(2);
-  await expect(page.getByRole('radio').first()).toBeChecked();
-  await page.getByRole('radio').last().click();
-  await app.tap('Save');
-  await expect(app.row('wild pansy')).toContainText('Unsorted');
-  expect((await app.records())[0].plant.imageCredit).toContain('Test photo 8');
-  expect(asked.filter((url) => LARGE_PHOTOS.test(url)).map((url) => url.split('/').at(-2))).toEqual([
-    '7',
-    '8',
-  ]);
+test('results stay while their query grows, and not under another query', async ({ app, page }) => {
+  await interceptSpecies(page);
+  await search(app, 'Viola');
+  await expect(app.row('Sweet violet')).toBeVisible();
+  await page.route(SEARCH, () => {});
+  for (const [query, rows] of [
+    ['Viola od', 1],
+    ['', 0],
+    ['Dandelion', 0],
+  ]) {
+    await app.field('Search species').fill(query);
+    await expect(app.text('Searching…')).toHaveCount(query ? 1 : 0);
+    expect(await app.row('Sweet violet').count()).toBe(rows);
+  }
 });
 
-test('HTML sent in place of a picture keeps the form and offers the gallery', async ({ app, page }) => {
+test('a species that is in the deck under another name says so, and Save warns', async ({ app, page }) => {
   await interceptSpecies(page);
-  await page.route(LARGE_PHOTOS, (route) =>
-    route.fulfill({ headers: CORS, contentType: 'text/html', body: '<p>Sign in' }),
-  );
+  await search(app, 'viola', [makeRecord('Duftveilchen', { sourceId: '1' })]);
+  await expect(app.row('In your deck')).toHaveText([/Sweet violet/]);
+  await chooseRow(app, 'Sweet violet');
+  await app.tap('Save');
+  await expect(page.getByText(/This species is already in your deck as .*Duftveilchen/)).toBeVisible();
+  await app.tap('Save anyway');
+  await expect(app.text('2 plants')).toBeVisible();
+});
+
+test('the synonym that matched is shown, and offered as an alternative name', async ({ app, page }) => {
+  await interceptSpecies(page);
+  const results = [
+    taxon(9, 'Ficaria verna', { preferred_common_name: 'Lesser celandine', matched_term: 'Pilewort' }),
+  ];
+  await page.route(SEARCH, (route) => route.fulfill({ headers: CORS, json: { results } }));
+  await search(app, 'pilew');
+  await expect(app.row('Lesser celandine')).toContainText(/Also called .?Pilewort/);
+  await chooseRow(app, 'Lesser celandine');
+  await expect(app.field('Alternative names')).toHaveValue('Pilewort');
+  await app.tap('Save');
+  await expect(app.text('1 plant')).toBeVisible();
+  expect((await app.records())[0].plant.altNames).toEqual(['Pilewort']);
+});
+
+test('a result whose thumbnail fails shows a leaf', async ({ app, page }) => {
+  await interceptSpecies(page);
+  await page.route(THUMBNAILS, (route) => route.abort());
   await search(app, 'viola');
-  await app.row('Sweet violet').click();
-  await expect(page.getByRole('alert')).toContainText('could not be downloaded');
-  await app.tap('Save');
-  expect(await app.pictureFiles()).toEqual([]);
-  await app.pickFile('Choose from gallery', PICTURE_PATHS[0]);
-  await expect(app.picture()).toBeVisible();
-  await app.tap('Save');
-  expect((await app.records())[0].plant).toMatchObject({ displayName: 'Sweet violet', imageCredit: null });
+  await expect(app.row('Sweet violet').getByTestId('leaf')).toBeVisible();
 });
 
 test.describe('the stand-in', () => {
@@ -97,7 +113,7 @@ test.describe('the stand-in', () => {
     await search(app, 'nothing');
     await expect(app.text('No matches')).toBeVisible();
     await app.field('Search species').fill('Viola');
-    await app.row('Viola odorata').click();
+    await chooseRow(app, 'Viola odorata');
     await app.tap('Save');
     await expectLoaded(app.row('Viola Unsorted').locator('img'));
   });

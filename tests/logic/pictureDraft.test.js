@@ -1,7 +1,9 @@
 import { createPictureDraft } from '../../src/store/pictureDraft';
 import { deferred, settle } from './support/memoryDevice';
 
-function startDraft() {
+const PHOTO = { imageUrl: 'https://photos.test/1.jpg', credit: 'CC0' };
+
+function emptyDraft() {
   const files = new Set();
   const download = deferred();
   const create = (uri) => files.add(uri) && uri;
@@ -10,8 +12,13 @@ function startDraft() {
     discard: (uri) => files.delete(uri),
     fetchImage: () => download.promise.then(create),
   });
-  controls.chooseReferencePhoto({ imageUrl: 'https://photos.test/1.jpg', credit: 'CC0' });
   return { ...controls, files, download, create };
+}
+
+function startDraft() {
+  const draft = emptyDraft();
+  draft.chooseReferencePhoto(PHOTO);
+  return draft;
 }
 
 test('Save waits for a download, which keeps its credit', async () => {
@@ -57,4 +64,34 @@ test('Save does not go on after the form was discarded', async () => {
   draft.abandon();
   draft.download.resolve('download');
   expect(await saving).toEqual({ picture: null, hasFailed: true });
+});
+
+test('a waiting Save takes what the gallery gives, though the download ends while it is open', async () => {
+  const draft = startDraft();
+  const gallery = deferred();
+  const saving = draft.settled();
+  draft.pickFile(() => gallery.promise.then(draft.create));
+  draft.download.resolve('download');
+  await settle();
+  gallery.resolve('photo');
+  expect(await saving).toMatchObject({ picture: { uri: 'small photo' }, hasFailed: false });
+});
+
+test('a picture picked after the form was discarded leaves no file', async () => {
+  const draft = emptyDraft();
+  const picking = draft.pickFile(async () => draft.create('photo'));
+  draft.abandon();
+  await picking;
+  await settle();
+  expect([...draft.files]).toEqual([]);
+});
+
+test('a suggestion never replaces what the learner chose, before it or meanwhile', async () => {
+  const draft = emptyDraft();
+  draft.download.resolve('download');
+  draft.suggest(Promise.resolve(PHOTO));
+  await draft.chooseFile(draft.create('photo'));
+  draft.suggest(PHOTO);
+  await settle();
+  expect(draft.draft.getState().picture.uri).toBe('small photo');
 });

@@ -1,7 +1,4 @@
-import { buildDeck } from '../../src/domain/deck';
-import { findDuplicate } from '../../src/domain/duplicates';
-import { formValuesOf, readPlantForm } from '../../src/domain/plantForm';
-import { makeRecord } from '../support/records';
+import { changedFields, checkInput, formValuesOf, readPlantForm } from '../../src/domain/plantForm';
 
 describe('the plant form', () => {
   const read = (values, hasPicture = true) =>
@@ -35,7 +32,7 @@ describe('the plant form', () => {
 
   test.each([
     [{ displayName: ' \u200b ' }, ['nameRequired']],
-    [{ displayName: `a${'\u0301'.repeat(5000)}` }, ['tooLong']],
+    [{ displayName: `a${'\u0301'.repeat(5000)}` }, ['tooManyMarks']],
     [{ altNames: 'a,b,c,d,e' }, []],
     [{ altNames: 'a,b,c,d,e,f' }, ['tooManyNames']],
     [{ altNames: `a,${'b'.repeat(121)}` }, ['altNameTooLong']],
@@ -45,30 +42,26 @@ describe('the plant form', () => {
     expect(codesOf(read(values))).toEqual(codes);
   });
 
+  test('says by how many characters a text is too long', () => {
+    const { errors } = read({ altNames: `a,${'𠮷'.repeat(123)}`, note: 'زَ'.repeat(512) });
+    expect([errors.altNames.values, errors.note.values]).toEqual([
+      { max: 120, excess: 3 },
+      { max: 500, excess: 12 },
+    ]);
+  });
+
+  test('takes in any note that could be saved, and no huge paste', () => {
+    expect(checkInput('note', '👨‍👩‍👧‍👦'.repeat(500))).toBeNull();
+    expect(checkInput('note', 'ز'.repeat(1e6))).toMatchObject({ code: 'pasteTooLong', values: { max: 500 } });
+  });
+
+  test('counts a field as changed only when it would be stored differently', () => {
+    const opened = formValuesOf({ displayName: 'Daisy', altNames: ['Gowan', 'Bruisewort'], note: 'Lawns' });
+    const { fields } = read({ displayName: 'Daisy ', altNames: 'Gowan; Bruisewort', note: '' });
+    expect(changedFields(fields, opened)).toEqual({ note: null });
+  });
+
   test('needs a picture', () => {
     expect(codesOf(read({}, false))).toEqual(['pictureRequired']);
-  });
-});
-
-describe('duplicate names', () => {
-  const deck = buildDeck([
-    makeRecord('Érable à sucre', { id: 'maple' }),
-    makeRecord('Weißdorn', { id: 'hawthorn' }),
-    makeRecord("Colt's-foot", { id: 'coltsfoot' }),
-  ]);
-
-  test.each([
-    ['e\u0301rable  À SUCRE', 'maple'],
-    ['WEISSDORN', 'hawthorn'],
-    ['WEIẞDORN', 'hawthorn'],
-    ['Colt’s-foot', 'coltsfoot'],
-    ['Ｗｅｉßｄｏｒｎ', 'hawthorn'],
-    ['Érable', undefined],
-  ])('%s is a duplicate of %s', (name, id) => {
-    expect(findDuplicate(deck, name, 'new')?.id).toBe(id);
-  });
-
-  test('a plant is not its own duplicate', () => {
-    expect(findDuplicate(deck, 'Weißdorn', 'hawthorn')).toBeNull();
   });
 });

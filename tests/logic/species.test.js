@@ -39,6 +39,7 @@ test('a search sends the text as one parameter, and keeps only plants', async ()
       sourceId: '1',
       name: 'Sweet violet',
       scientificName: 'Viola odorata',
+      matchedName: null,
       thumbnailUrl: `${OPEN_PHOTOS}/1/square.jpg`,
       imageUrl: `${OPEN_PHOTOS}/1/large.jpg`,
       credit: '(c) Test photo 1, some rights reserved',
@@ -56,6 +57,17 @@ test.each([
   expect(plantsOf({ results: [taxon(9, 'Bellis', { default_photo: photo(9, options) })] })[0].imageUrl).toBe(
     imageUrl,
   );
+});
+
+test.each([
+  ['Ranunculus ficaria', 'Ranunculus ficaria'],
+  ['Pilewort', 'Pilewort'],
+  ['lesser  Celandine', null],
+  ['Ficaria verna', null],
+  ['9', null],
+])('a match on "%s" gives the further name %s', (term, matchedName) => {
+  const row = taxon(9, 'Ficaria verna', { preferred_common_name: 'Lesser celandine', matched_term: term });
+  expect(plantsOf({ results: [row] })[0].matchedName).toBe(matchedName);
 });
 
 test('only licensed photos are offered', async () => {

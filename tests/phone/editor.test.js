@@ -1,61 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Paths } from 'expo-file-system';
-import { BackHandler, Linking, Platform } from 'react-native';
-import { deferred } from '../logic/support/memoryDevice';
+import { BackHandler, ScrollView, TextInput } from 'react-native';
 import { makeRecord } from '../support/records';
-import { OPEN_PHOTOS, photo, photosReply, VIOLAS } from '../support/taxa';
-import { control, filesUnder, install, launch, storedRecords, tap, tapText, type, wait } from './support/app';
+import { control, install, launch, storedRecords, tap, tapText, type, wait } from './support/app';
+import { allFiles, onAndroid, openBlankEditor, valueOf } from './support/editor';
 import { phone } from './support/phone';
 
-const mockGet = jest.fn();
-jest.mock('axios', () => ({
-  create: (defaults) => ({ get: (path, options) => mockGet(path, { ...defaults, ...options }) }),
-}));
-
-const onAndroid = Platform.OS === 'android' ? test : () => {};
-const allFiles = () => [...filesUnder(Paths.document), ...filesUnder(Paths.cache)];
-
-async function openBlankEditor() {
-  await launch();
-  await tap('Add plant', 'Add manually');
-  await type('Display name', 'Daisy');
-}
-
-async function chooseSweetViolet() {
-  mockGet.mockImplementation(async (path) => ({
-    data: path.endsWith('autocomplete') ? { results: VIOLAS } : photosReply([photo(1)]),
-  }));
-  await launch();
-  await tap('Add plant');
-  await type('Search species', 'viola');
-  await wait(400);
-  await tapText('Sweet violet');
-}
-
-test.each([
-  ['camera', 'Take photo', 'Choose from gallery', /Camera access was refused/],
-  ['gallery', 'Choose from gallery', 'Take photo', /Access to your photos was refused/],
-])('a refused %s leaves a note and the other source open', async (source, refused, other, note) => {
-  phone.willGrant[source] = false;
-  await openBlankEditor();
-  await tap(refused);
-  expect(screen.getByText(note)).toBeOnTheScreen();
-  Linking.openSettings.mockClear();
-  await tap('Open phone settings');
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-  await tap(other, 'Save');
-  expect(storedRecords()).toHaveLength(1);
-});
-
-test.each([
-  [{ width: 9000, height: 9000, bytes: 51 * 1024 * 1024 }, /larger than 50 MB/],
-  [{ text: 'notes' }, /not a picture/],
-])('the file %j is refused, and nothing is left of it', async (file, message) => {
-  phone.nextPicture = file;
-  await openBlankEditor();
-  await tap('Choose from gallery');
-  expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(allFiles()).toEqual([]);
+let mockNavigation;
+jest.mock('@react-navigation/native', () => {
+  const library = jest.requireActual('@react-navigation/native');
+  return {
+    ...library,
+    useNavigationContainerRef: () => (mockNavigation = library.useNavigationContainerRef()),
+  };
 });
 
 test('a failed save keeps the form, and trying again works', async () => {
@@ -69,43 +25,10 @@ test('a failed save keeps the form, and trying again works', async () => {
   expect([storedRecords().map(({ plant }) => plant.displayName), allFiles().length]).toEqual([['Daisy'], 1]);
 });
 
-test('a reference photo is downloaded once and kept with its credit', async () => {
-  await chooseSweetViolet();
-  await tap('Save');
-  const headers = { 'User-Agent': 'FlowerNameFlashcard/1.0' };
-  expect(mockGet.mock.calls[0][1]).toMatchObject({ headers, params: { locale: 'fr' } });
-  expect(phone.downloads).toEqual([{ url: `${OPEN_PHOTOS}/1/large.jpg`, headers }]);
-  expect(storedRecords()[0].plant).toMatchObject({
-    sourceId: '1',
-    imageCredit: expect.stringContaining('Test photo 1'),
-  });
-  expect(await Promise.all(allFiles().map((file) => file.json()))).toEqual([{ width: 1024, height: 768 }]);
-  await tapText('Sweet violet');
-  await fireEvent.press(screen.getByRole('link'));
-  expect(Linking.openURL).toHaveBeenLastCalledWith('https://www.inaturalist.org/taxa/1');
-});
-
-test('a failed download keeps the form and leaves no partial file', async () => {
-  phone.onDownload = () => Promise.reject(new Error('Connection reset'));
-  await chooseSweetViolet();
-  expect(screen.getByText(/could not be downloaded/)).toBeOnTheScreen();
-  expect([screen.getByLabelText('Display name').props.value, allFiles()]).toEqual(['Sweet violet', []]);
-});
-
-test('leaving while Save waits for the photo asks first, and the plant is saved when it arrives', async () => {
-  const download = deferred();
-  phone.onDownload = () => download.promise;
-  await chooseSweetViolet();
-  await tap('Save', 'Back', 'Keep editing');
-  download.resolve({ width: 1024, height: 768 });
-  await wait();
-  expect(screen.getByText('1 plant')).toBeOnTheScreen();
-});
-
 test('leaving an edited form asks first, and an abandoned one leaves no file', async () => {
   await openBlankEditor();
   await tap('Take photo', 'Back', 'Keep editing');
-  expect(screen.getByLabelText('Display name').props.value).toBe('Daisy');
+  expect(valueOf('Display name')).toBe('Daisy');
   await tap('Back', 'Discard');
   expect([screen.queryByLabelText('Display name'), allFiles(), phone.rows.size]).toEqual([null, [], 0]);
 });
@@ -131,18 +54,47 @@ onAndroid('the back button leaves each screen, and asks before it leaves an edit
   expect(control('Keep editing')).toBeOnTheScreen();
 });
 
-onAndroid(
-  'the app is killed while the camera is open: no half-saved plant, and the photo is offered again',
-  async () => {
-    await openBlankEditor();
-    phone.nextPicture = new Promise(() => {});
-    await tap('Take photo');
-    phone.pendingPicture = { width: 3000, height: 4000 };
-    await launch();
-    expect([storedRecords(), screen.getByLabelText('Display name').props.value]).toEqual([[], 'Daisy']);
-    await tap('Save');
-    expect(await filesUnder(Paths.document)[0].json()).toEqual({ width: 960, height: 1280 });
-    await launch();
-    expect(screen.queryByLabelText('Display name')).toBeNull();
-  },
-);
+test('Add plant opens with the keyboard in its field, and the editor with none', async () => {
+  install([makeRecord('Daisy')]);
+  await launch();
+  await tap('Add plant');
+  expect(screen.getByLabelText('Search species').props.autoFocus).toBe(true);
+  await tap('Back', 'Deck');
+  await tapText('Daisy');
+  await tap('Edit');
+  expect(screen.getByLabelText('Note').props.autoFocus).toBe(false);
+});
+
+test('opened on the note, the editor gives it the keyboard and keeps it in view', async () => {
+  install([makeRecord('Daisy')]);
+  await launch();
+  await act(async () => mockNavigation.navigate('PlantEditor', { plantId: 'daisy', focus: 'note' }));
+  await wait();
+  const note = screen.getByLabelText('Note');
+  expect([note.props.autoFocus, screen.getByLabelText('Display name').props.autoFocus]).toEqual([
+    true,
+    false,
+  ]);
+
+  const { scrollTo } = ScrollView.prototype;
+  scrollTo.mockClear();
+  await fireEvent(note.parent.parent, 'layout', { nativeEvent: { layout: { y: 640 } } });
+  TextInput.prototype.isFocused.mockReturnValueOnce(true);
+  await fireEvent(note, 'focus');
+  expect(scrollTo.mock.calls).toEqual([[{ y: 640, animated: false }]]);
+
+  await type('Note', 'Yellow eye');
+  await tap('Save');
+  expect([storedRecords()[0].plant.note, mockNavigation.getCurrentRoute().name]).toEqual([
+    'Yellow eye',
+    'Home',
+  ]);
+});
+
+test('a huge paste is refused as it arrives, and what was typed stays', async () => {
+  await openBlankEditor();
+  await type('Note', 'By the stream');
+  await type('Note', 'زهرة برية '.repeat(60_000));
+  expect(screen.getByText(/far too long, so it was left out. Use at most 500/)).toBeOnTheScreen();
+  expect(valueOf('Note')).toBe('By the stream');
+});

@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { centred, colors, space } from '../../styles/theme';
+import { centred, colors, radius, space } from '../../styles/theme';
 import { Button } from '../Button';
 import { ErrorNotice } from '../Notice';
 import { Leaf, Picture, StoredPicture } from '../Picture';
-import { PictureFrame } from '../plant/PlantPicture';
 import { Text } from '../Text';
+import { PictureNotices } from './PictureNotices';
 import { ReferencePhotos } from './ReferencePhotos';
 
 function Prompt({ icon, text }) {
@@ -17,10 +17,10 @@ function Prompt({ icon, text }) {
   );
 }
 
-function Preview({ draft: { picture, isBusy }, original }) {
+function Preview({ draft: { picture, coming }, original }) {
   const empty = <Prompt icon={<Leaf size={48} />} text={t('editor.noPicture')} />;
   const shown = { fit: 'contain', label: t('picture.ofPlant') };
-  if (isBusy) {
+  if (coming) {
     return (
       <Prompt icon={<ActivityIndicator aria-hidden color={colors.violet} />} text={t('editor.preparing')} />
     );
@@ -29,19 +29,25 @@ function Preview({ draft: { picture, isBusy }, original }) {
   return original ? <StoredPicture imageUri={original.imageUri} whenMissing={empty} {...shown} /> : empty;
 }
 
-export function PictureChooser({ draft, original, error, onPick }) {
-  const credit = draft.picture ? draft.picture.credit : original?.imageCredit;
+/** `refusal` is Save's error about the picture. With `onFindPhotos`, reference photos wait to be asked for. */
+export function PictureChooser({ draft, original, refusal, onPick, onFindPhotos }) {
+  const { picture, coming, offer } = draft;
+  const credit = picture ? picture.credit : original?.imageCredit;
   return (
     <View style={styles.chooser}>
-      <PictureFrame style={styles.frame}>
+      <View style={styles.frame}>
         <Preview draft={draft} original={original} />
-      </PictureFrame>
-      {credit && !draft.isBusy && <Text variant="small">{t('picture.credit', { credit })}</Text>}
-      {!draft.isBusy && <ErrorNotice error={draft.error ?? error} />}
-      {draft.offer && (
+      </View>
+      {credit && !coming && <Text variant="small">{t('picture.credit', { credit })}</Text>}
+      {!coming && <ErrorNotice error={refusal} />}
+      <PictureNotices draft={draft} />
+      {offer.photos.length > 0 && (
         <ReferencePhotos
-          offer={draft.offer}
-          chosenUrl={draft.picture?.imageUrl}
+          // Made anew by Retry, so that thumbnails which failed are tried again too.
+          key={draft.retries}
+          photos={offer.photos}
+          foundAs={offer.foundAs}
+          chosenUrl={(coming ?? picture)?.imageUrl}
           onChoose={draft.chooseReferencePhoto}
         />
       )}
@@ -56,13 +62,27 @@ export function PictureChooser({ draft, original, error, onPick }) {
           />
         ))}
       </View>
+      {onFindPhotos && (
+        <Button
+          variant="outlined"
+          label={t('editor.findPhotos')}
+          hint={t('editor.findPhotosHint')}
+          onPress={onFindPhotos}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chooser: { gap: space.m },
-  frame: { minHeight: 200 },
+  frame: {
+    ...centred,
+    minHeight: 200,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.violetTint,
+  },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
   source: { flexGrow: 1, flexShrink: 1 },
   prompt: { ...centred, gap: space.s, padding: space.l },

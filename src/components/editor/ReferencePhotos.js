@@ -2,22 +2,19 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { colors, pressed, radius, space } from '../../styles/theme';
 import { Icon } from '../Icon';
-import { Notice } from '../Notice';
-import { Picture } from '../Picture';
 import { Text } from '../Text';
+import { ReferenceThumbnail } from './ReferenceThumbnail';
 
-export function ReferencePhotos({ offer: { status, photos }, chosenUrl, onChoose }) {
-  if (photos.length === 0) {
-    if (status === 'loading') return <Text variant="small">{t('editor.lookingForPhotos')}</Text>;
-    return <Notice text={t(status === 'failed' ? 'editor.photosUnavailable' : 'editor.noReferencePhotos')} />;
-  }
+/** `foundAs` names the species when it was found by name, and so may not be the one that was meant. */
+export function ReferencePhotos({ photos, foundAs, chosenUrl, onChoose }) {
+  const label = foundAs ? t('editor.referencePhotosOf', { name: foundAs }) : t('editor.referencePhotos');
   return (
     <View style={styles.offer}>
-      <Text variant="label">{t('editor.referencePhotos')}</Text>
+      <Text variant="label">{label}</Text>
       <ScrollView
         horizontal
         role="radiogroup"
-        aria-label={t('editor.referencePhotos')}
+        aria-label={label}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.strip}
       >
@@ -32,7 +29,7 @@ export function ReferencePhotos({ offer: { status, photos }, chosenUrl, onChoose
               onPress={() => !isChosen && onChoose(photo)}
               style={(state) => [styles.photo, state.pressed && pressed]}
             >
-              <Picture uri={photo.thumbnailUrl} />
+              <ReferenceThumbnail uri={photo.thumbnailUrl} />
               {isChosen && (
                 <View style={styles.tick}>
                   <Icon name="checkmark" size={18} color={colors.surface} />

@@ -1,5 +1,6 @@
 import { create } from 'axios';
 import { DOWNLOAD_TIMEOUT_MS, SEARCH_TIMEOUT_MS } from '../../config/species';
+import { createRequestPace } from './requestPace';
 import { licensedPhotosOf, PLANT_KINGDOM, plantsOf } from './taxon';
 
 const FILTER = {
@@ -19,21 +20,30 @@ export function localeOf({ languageCode, languageScriptCode, languageRegionCode 
 
 export function createINaturalist({ baseURL, headers, locale, download }) {
   const http = create({ baseURL, headers, timeout: SEARCH_TIMEOUT_MS });
+  const waitForTurn = createRequestPace();
+
+  async function get(path, options) {
+    await waitForTurn(options.signal);
+    return (await http.get(path, options)).data;
+  }
+
   return {
     async search(query, signal) {
       const params = { q: query.trim(), ...FILTER, locale };
-      return plantsOf((await http.get('/taxa/autocomplete', { params, signal })).data);
+      return plantsOf(await get('/taxa/autocomplete', { params, signal }));
     },
 
     async photos(sourceId, signal) {
-      return licensedPhotosOf((await http.get(`/taxa/${encodeURIComponent(sourceId)}`, { signal })).data);
+      return licensedPhotosOf(await get(`/taxa/${encodeURIComponent(sourceId)}`, { signal }));
     },
 
-    async fetchImage(url) {
-      const deadline = new AbortController();
-      const timer = setTimeout(() => deadline.abort(), DOWNLOAD_TIMEOUT_MS);
+    async fetchImage(url, signal) {
+      const request = new AbortController();
+      const giveUp = () => request.abort();
+      const timer = setTimeout(giveUp, DOWNLOAD_TIMEOUT_MS);
+      signal?.addEventListener('abort', giveUp);
       try {
-        return await download(url, deadline.signal);
+        return await download(url, request.signal);
       } finally {
         clearTimeout(timer);
       }

@@ -5,9 +5,9 @@ import { download } from '../temporaryFiles';
 import { createINaturalist, localeOf } from './iNaturalist';
 
 /**
- * search(query, signal)    -> [{ sourceId, name, scientificName, thumbnailUrl, imageUrl, credit }]
+ * search(query, signal)    -> [{ sourceId, name, scientificName, matchedName, thumbnailUrl, imageUrl, credit }]
  * photos(sourceId, signal) -> [{ thumbnailUrl, imageUrl, credit }], licensed ones only
- * fetchImage(url)          -> the uri of a temporary file
+ * fetchImage(url, signal)  -> the uri of a temporary file
  */
 export const SpeciesReference =
   // Tested in place, so that a normal build leaves out the stand-in and its pictures.

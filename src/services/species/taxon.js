@@ -1,3 +1,5 @@
+import { foldText } from '../../domain/names/fold';
+
 // Turns iNaturalist's rows into the app's own shapes.
 
 export const PLANT_KINGDOM = 47126;
@@ -17,16 +19,23 @@ function photoOf(photo) {
   };
 }
 
+function speciesOf(taxon) {
+  const sourceId = String(taxon.id);
+  const name = oneLine(taxon.preferred_common_name) ?? oneLine(taxon.english_common_name) ?? taxon.name;
+  const matched = oneLine(taxon.matched_term);
+  const isAnotherName = matched && ![name, taxon.name, sourceId].map(foldText).includes(foldText(matched));
+  return {
+    sourceId,
+    name,
+    scientificName: taxon.name,
+    matchedName: isAnotherName ? matched : null,
+    ...photoOf(taxon.default_photo),
+  };
+}
+
 export function plantsOf({ results }) {
   // A query of digits skips the service's own filter.
-  return results
-    .filter((taxon) => taxon.ancestor_ids?.includes(PLANT_KINGDOM))
-    .map((taxon) => ({
-      sourceId: String(taxon.id),
-      name: oneLine(taxon.preferred_common_name) ?? oneLine(taxon.english_common_name) ?? taxon.name,
-      scientificName: taxon.name,
-      ...photoOf(taxon.default_photo),
-    }));
+  return results.filter((taxon) => taxon.ancestor_ids?.includes(PLANT_KINGDOM)).map(speciesOf);
 }
 
 export function licensedPhotosOf({ results }) {
