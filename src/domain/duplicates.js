@@ -1,6 +1,7 @@
-import { foldText, looseKey } from './names/fold';
+import { foldText, withoutSpaces } from './names/fold';
+import { namesOf, readingsOf } from './names/readings';
 
-const keysOf = (names) => names.map((name) => looseKey(name ?? '')).filter(Boolean);
+const keysOf = (names) => names.flatMap((name) => (name ? readingsOf(name).full : [])).map(withoutSpaces);
 const isSameText = (a, b) => foldText(a ?? '') === foldText(b ?? '');
 
 function findNamesake(plants, displayName) {
@@ -13,8 +14,9 @@ function indexSpecies(plants) {
   for (const plant of plants) {
     if (plant.sourceId) index.bySource.set(plant.sourceId, plant);
     // Species share common names, so those count only where there is no scientific one.
-    if (plant.scientificName) index.byScientificName.set(looseKey(plant.scientificName), plant);
-    else for (const key of keysOf([plant.displayName, ...plant.altNames])) index.byCommonName.set(key, plant);
+    const names = namesOf(plant).filter(({ kind }) => kind === 'scientific' || !plant.scientificName);
+    const byName = plant.scientificName ? index.byScientificName : index.byCommonName;
+    for (const reading of names.flatMap(({ all }) => all)) byName.set(withoutSpaces(reading), plant);
   }
   return index;
 }

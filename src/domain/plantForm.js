@@ -13,8 +13,10 @@ const LONGEST = {
   note: MAX_NOTE,
 };
 
-/** The most UTF-16 units that a field takes in. More could never be saved, and can take minutes to lay out. */
-export const MAX_INPUT_UNITS = MAX_NOTE * MAX_UNITS_PER_CHARACTER;
+// The most UTF-16 units that a field takes in. A far longer text can take minutes to lay out.
+const MAX_INPUT_UNITS = MAX_NOTE * MAX_UNITS_PER_CHARACTER;
+/** Where an input cuts a huge paste: one character further on, so that `checkInput` still refuses it. */
+export const INPUT_CUT_OFF = MAX_INPUT_UNITS + MAX_UNITS_PER_CHARACTER;
 
 const isBlank = (text) => foldText(text) === '';
 const orNull = (text) => (isBlank(text) ? null : text.trim());

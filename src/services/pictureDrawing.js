@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { JPEG_QUALITY, PICTURE_LONG_SIDE } from '../config/limits';
+import { isJpeg } from '../domain/pictureBytes';
 import { discard } from './temporaryFiles';
 import { layOnWhite } from './whiteGround';
 
@@ -20,10 +21,10 @@ async function draw(sourceUri, saveOptions) {
   }
 }
 
-export async function drawAsJpeg(sourceUri, { isOpaque }) {
-  if (isOpaque || Platform.OS !== 'android') return draw(sourceUri, AS_JPEG);
+export async function drawAsJpeg({ uri, bytes }) {
+  if (isJpeg(bytes) || Platform.OS !== 'android') return draw(uri, AS_JPEG);
   // Android's JPEG turns transparency black, and its manipulator cannot paint a ground.
-  const pngUri = await draw(sourceUri, { format: SaveFormat.PNG });
+  const pngUri = await draw(uri, { format: SaveFormat.PNG });
   try {
     await layOnWhite(pngUri);
     return await draw(pngUri, AS_JPEG);

@@ -1,5 +1,5 @@
 import { AppError, asAppError } from '../domain/AppError';
-import { isCutShort, isJpeg } from '../domain/pictureBytes';
+import { isCutShort } from '../domain/pictureBytes';
 import { drawAsJpeg } from './pictureDrawing';
 import { readBytes } from './temporaryFiles';
 
@@ -11,7 +11,7 @@ export async function resizePicture(sourceUri) {
   try {
     const bytes = await readBytes(sourceUri);
     if (isCutShort(bytes)) throw new AppError('pictureCutShort');
-    return await drawAsJpeg(sourceUri, { isOpaque: isJpeg(bytes) });
+    return await drawAsJpeg({ uri: sourceUri, bytes });
   } catch (error) {
     throw asAppError(error, 'notAPicture');
   }

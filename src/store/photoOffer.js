@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { withoutAuthors } from '../domain/names/authors';
 import { looseKey } from '../domain/names/fold';
 import { logError } from '../services/log';
 
@@ -15,7 +16,9 @@ export function createPhotoOffer({ reference, suggest }) {
   let lastSought = null;
 
   async function findByName({ scientificName, name }, signal) {
-    for (const query of [scientificName, name].filter(Boolean)) {
+    // The reference's names have no authors.
+    const bareName = scientificName && (withoutAuthors(scientificName)?.name ?? scientificName);
+    for (const query of [bareName, name].filter(Boolean)) {
       const results = await reference.search(query, signal);
       if (results.length > 0) return results.find((species) => isCalled(species, query)) ?? results[0];
     }

@@ -45,22 +45,28 @@ test('a duplicate name warns, and can be cancelled or saved anyway', async ({ ap
   await expect(app.button('Sort new, 2 to sort')).toBeEnabled();
 });
 
-test('1 MB of Arabic pasted into a field is refused, and what was there stays', async ({
-  app,
-  page,
-  context,
-}) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await openEditor(app, 'Daisy', [makeRecord('Daisy', { note: 'Lawns' })]);
-  await page.evaluate(() => navigator.clipboard.writeText('زهرة برية '.repeat(60_000)));
-  for (const [label, text] of Object.entries({ 'Display name': 'Daisy', Note: 'Lawns' })) {
-    await app.field(label).press('ControlOrMeta+v');
-    await expect(app.field(label)).toHaveAccessibleDescription(/far too long, so it was left out/);
-    await expect(app.field(label)).toHaveValue(text);
-  }
-  await app.field('Note').press('!');
-  await expect(page.getByRole('alert')).toHaveCount(0);
-});
+const PASTES = { Arabic: 'زهرة برية ', 'short lines': 'ز\n', emoji: '🌼' };
+for (const [kind, piece] of Object.entries(PASTES)) {
+  test(`1 MB of ${kind} pasted into a field is refused, and what was there stays`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await openEditor(app, 'Daisy', [makeRecord('Daisy', { note: 'Lawn' })]);
+    await page.evaluate(
+      (text) => navigator.clipboard.writeText(text),
+      piece.repeat(1e6 / Buffer.byteLength(piece)),
+    );
+    for (const [label, text] of Object.entries({ 'Display name': 'Daisy', Note: 'Lawn' })) {
+      await app.field(label).press('ControlOrMeta+v');
+      await expect(app.field(label)).toHaveAccessibleDescription(/far too long, so it was left out/);
+      await expect(app.field(label)).toHaveValue(text);
+    }
+    await app.field('Note').press('!');
+    await expect(page.getByRole('alert')).toHaveCount(0);
+  });
+}
 
 test('a note saved in one tab and a name in another are both kept', async ({ app }) => {
   await openEditor(app, 'Daisy', [makeRecord('Daisy')]);
@@ -75,4 +81,21 @@ test('a note saved in one tab and a name in another are both kept', async ({ app
     await expect(tab.button('Edit')).toBeVisible();
   }
   expect((await app.records())[0].plant).toMatchObject({ displayName: 'Lawn daisy', note: 'Lawns' });
+});
+
+test('Add a hint opens on the note, above the keyboard, and Back or Save returns to the card', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open([makeRecord('Daisy', { step: 0, lapses: 3 })]);
+  await app.tap('Review', 'Reveal', 'Add a hint', 'Back', 'Add a hint');
+  await expect(app.field('Note')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 360, height: 340 });
+  await expect(app.field('Note')).toBeInViewport({ ratio: 1 });
+  await page.keyboard.type('Yellow eye');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.tap('Save');
+  await expect(app.text('Yellow eye')).toBeVisible();
+  await expect(app.button('I know it')).toBeVisible();
 });

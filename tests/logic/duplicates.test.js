@@ -34,7 +34,7 @@ describe('the same species under another name', () => {
     makeRecord('Pilewort', { scientificName: 'ranunculus  ficaria' }),
     makeRecord('Bellis perennis'),
     makeRecord('Huflattich', { altNames: ['Colt’s foot'] }),
-    makeRecord('Bluebell', { scientificName: 'Campanula rotundifolia' }),
+    makeRecord('Bluebell', { scientificName: 'Campanula rotundifolia L.' }),
   ]);
 
   test.each([

@@ -12,7 +12,12 @@ function startOffer(photos = async (sourceId) => [{ imageUrl: `photo of ${source
 
 test.each([
   [{ sourceId: '7', scientificName: 'Viola odorata' }, [], ['photo of 7'], null],
-  [{ scientificName: 'Viola odorata', name: 'Violet' }, ['Viola odorata'], ['photo of 1'], 'Viola odorata'],
+  [
+    { scientificName: 'Viola odorata L.', name: 'Violet' },
+    ['Viola odorata'],
+    ['photo of 1'],
+    'Viola odorata',
+  ],
   [
     { scientificName: 'Voila', name: 'sweet-violet' },
     ['Voila', 'sweet-violet'],

@@ -1,8 +1,10 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { colors, pressed, radius, space } from '../../styles/theme';
+import { colors, radius, space } from '../../styles/theme';
 import { Icon } from '../Icon';
+import { Thumbnail } from '../Picture';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { ReferenceThumbnail } from './ReferenceThumbnail';
 
 /** `foundAs` names the species when it was found by name, and so may not be the one that was meant. */
@@ -21,21 +23,22 @@ export function ReferencePhotos({ photos, foundAs, chosenUrl, onChoose }) {
         {photos.map((photo, index) => {
           const isChosen = photo.imageUrl === chosenUrl;
           return (
-            <Pressable
+            <Touchable
               key={photo.imageUrl}
               role="radio"
               aria-checked={isChosen}
               aria-label={t('editor.referencePhoto', { number: index + 1 })}
               onPress={() => !isChosen && onChoose(photo)}
-              style={(state) => [styles.photo, state.pressed && pressed]}
             >
-              <ReferenceThumbnail uri={photo.thumbnailUrl} />
-              {isChosen && (
-                <View style={styles.tick}>
-                  <Icon name="checkmark" size={18} color={colors.surface} />
-                </View>
-              )}
-            </Pressable>
+              <Thumbnail>
+                <ReferenceThumbnail uri={photo.thumbnailUrl} />
+                {isChosen && (
+                  <View style={styles.tick}>
+                    <Icon name="checkmark" size={18} color={colors.surface} />
+                  </View>
+                )}
+              </Thumbnail>
+            </Touchable>
           );
         })}
       </ScrollView>
@@ -46,15 +49,10 @@ export function ReferencePhotos({ photos, foundAs, chosenUrl, onChoose }) {
 const styles = StyleSheet.create({
   offer: { gap: space.xs },
   strip: { gap: space.s },
-  photo: {
-    width: 64,
-    height: 64,
-    overflow: 'hidden',
-    borderRadius: radius.control,
-    backgroundColor: colors.violetTint,
-  },
   tick: {
-    alignSelf: 'flex-end',
+    position: 'absolute',
+    top: 0,
+    right: 0,
     padding: 2,
     borderBottomLeftRadius: radius.control,
     backgroundColor: colors.violet,
