@@ -8,7 +8,7 @@ const LIST_SEPARATOR = /[,;、，；､،\n]/;
 const MAX_UNITS_PER_CHARACTER = 16;
 const LONGEST = {
   displayName: MAX_DISPLAY_NAME,
-  altNames: MAX_ALT_NAMES * MAX_OTHER_NAME,
+  altNames: MAX_OTHER_NAME,
   scientificName: MAX_OTHER_NAME,
   note: MAX_NOTE,
 };

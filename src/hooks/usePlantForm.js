@@ -51,8 +51,9 @@ export function usePlantForm(params) {
     if (!error) setValues((typed) => ({ ...typed, [field]: text }));
   }
 
-  const pick = (source) =>
+  function pick(source) {
     pictureDraft.pickFile(() => pickWithFormAside(source, { plantId: original?.id, species, values }));
+  }
 
   function findPhotos() {
     const { displayName: name, scientificName } = fields;
@@ -61,7 +62,7 @@ export function usePlantForm(params) {
 
   const refuse = () => setRefusals((count) => count + 1);
 
-  const save = ({ allowDuplicate }) =>
+  function save({ allowDuplicate }) {
     saving.run(async () => {
       setDuplicate(null);
       const { picture: lacksPicture, ...textErrors } = errors;
@@ -76,6 +77,7 @@ export function usePlantForm(params) {
       else await actions.addPlant(id, { fields, picture, sourceId: species?.sourceId });
       return setSaved(true);
     });
+  }
 
   const hasNewText = Object.keys(values).some((field) => values[field] !== initialValues[field]);
   const hasChosenPicture = newPicture !== null && !newPicture.isSuggested;

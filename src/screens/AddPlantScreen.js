@@ -24,7 +24,7 @@ function statusText(status, results) {
 function SpeciesSearch({ onChoose }) {
   const [query, setQuery] = useState('');
   const { status, results, retry } = useSpeciesSearch(query);
-  const deck = useDeck();
+  const { deck } = useDeck();
   const findInDeck = sameSpeciesFinder(deck);
 
   const renderSpecies = ({ item: species }) => (
