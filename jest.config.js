@@ -7,7 +7,7 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/support/setup.js'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@openspacelabs|yoga-layout|standard-navigation|unicode-segmenter))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@openspacelabs|yoga-layout|standard-navigation|unicode-segmenter|fast-png|iobuffer))',
   ],
 });
 

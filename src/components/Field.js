@@ -5,6 +5,9 @@ import { colors, radius, space, TARGET_SIZE } from '../styles/theme';
 import { typography } from '../styles/typography';
 import { Text } from './Text';
 
+// Longer than any name. A huge paste can take minutes to lay out.
+const LONGEST_INPUT = 256;
+
 /** A labelled text input. Its error goes above it, where the keyboard cannot cover it. */
 export function Field({ label, hideLabel, help, error, multiline, onFocus, ...props }) {
   const guard = useTapGuard();
@@ -30,6 +33,7 @@ export function Field({ label, hideLabel, help, error, multiline, onFocus, ...pr
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
+        maxLength={LONGEST_INPUT}
         multiline={multiline}
         onFocus={(event) => (guard.takeEcho() ? event.target.blur() : onFocus?.(event))}
         placeholderTextColor={colors.muted}

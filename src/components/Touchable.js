@@ -11,7 +11,9 @@ export function Touchable({ onPress, isRepeatable, style, pressedStyle = pressed
       role="button"
       delayPressIn={0}
       onPressIn={guard.begin}
-      onPress={(event) => (guard.counts(event) || isRepeatable) && onPress()}
+      onPress={(event) => {
+        if (guard.counts(event) || isRepeatable) onPress();
+      }}
       style={(state) => [style, state.pressed && pressedStyle]}
       {...props}
     />

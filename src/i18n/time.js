@@ -8,9 +8,20 @@ const MINUTES_IN_HOUR = 60;
 const MINUTES_IN_DAY = 1440;
 const MINUTE_MS = 60_000;
 
-// Asked of the system each time: Hermes keeps the offset that it started with until the app is closed.
-export const deviceTimeZone = () => getCalendars()[0].timeZone;
-const deviceHourCycle = () => ({ true: 'h23', false: 'h12' })[getCalendars()[0].uses24hourClock];
+// Asking the system is slow, so its answer serves the rest of the work in hand.
+let calendar = null;
+
+function deviceCalendar() {
+  if (!calendar) {
+    [calendar] = getCalendars();
+    Promise.resolve().then(() => (calendar = null));
+  }
+  return calendar;
+}
+
+// Not Date's own: Hermes keeps the offset that it started with until the app is closed.
+export const deviceTimeZone = () => deviceCalendar().timeZone;
+const deviceHourCycle = () => ({ true: 'h23', false: 'h12' })[deviceCalendar().uses24hourClock];
 
 const onWallClock = (...moments) => moments.map((moment) => toZonedTime(moment, deviceTimeZone()));
 

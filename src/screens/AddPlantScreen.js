@@ -6,7 +6,7 @@ import { Field } from '../components/Field';
 import { ErrorNotice, Notice } from '../components/Notice';
 import { Header, Screen } from '../components/Screen';
 import { Text } from '../components/Text';
-import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '../config/species';
+import { MIN_QUERY_LENGTH } from '../config/species';
 import { sameSpeciesFinder } from '../domain/duplicates';
 import { useDeck } from '../hooks/useDeck';
 import { useSpeciesSearch } from '../hooks/useSpeciesSearch';
@@ -40,7 +40,6 @@ function SpeciesSearch({ onChoose }) {
           help={statusText(status, results)}
           value={query}
           onChangeText={setQuery}
-          maxLength={MAX_QUERY_LENGTH}
           autoFocus
           autoCapitalize="none"
           enterKeyHint="search"

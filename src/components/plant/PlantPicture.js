@@ -71,5 +71,3 @@ const styles = StyleSheet.create({
   unseen: { opacity: 0, pointerEvents: 'none' },
   pressed: { backgroundColor: colors.surface, opacity: 0.2 },
 });
-
-export { View as PictureFrame } from 'react-native';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Text as Span, StyleSheet, View } from 'react-native';
-import { MAX_OTHER_NAME } from '../../config/limits';
 import { markDifferences } from '../../domain/names/slips';
 import { t } from '../../i18n';
 import { fonts } from '../../styles/fonts';
@@ -17,7 +16,7 @@ const CLOSE = { icon: 'information-circle', ink: colors.orangeText, ground: colo
 const TONES = { almost: CLOSE, other: CLOSE, none: { ...CLOSE, icon: 'close-circle' } };
 
 function shortened(typed) {
-  const letters = [...typed.slice(0, MAX_OTHER_NAME)];
+  const letters = [...typed];
   return letters.length > LONGEST_QUOTE ? `${letters.slice(0, LONGEST_QUOTE).join('')}…` : typed;
 }
 
