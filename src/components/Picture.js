@@ -28,9 +28,9 @@ export function Leaf({ size = 28 }) {
   return <Icon name="leaf" size={size} color={colors.violetLight} />;
 }
 
-export function StoredPicture({ imageUri, whenMissing = <Leaf />, ...props }) {
+export function StoredPicture({ imageUri, whenMissing, ...props }) {
   const { uri, isMissing, onError } = useStoredPicture(imageUri);
-  if (isMissing) return whenMissing;
+  if (isMissing) return whenMissing ?? <Leaf />;
   return uri && <Picture uri={uri} onError={onError} {...props} />;
 }
 
