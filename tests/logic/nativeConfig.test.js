@@ -59,6 +59,17 @@ describe('Android', () => {
     });
   });
 
+  test.each([
+    ['fullBackupContent', 'full-backup-content'],
+    ['dataExtractionRules', 'cloud-backup'],
+  ])('keeps pictures and spares out of the cloud backup through %s', (attribute, element) => {
+    const resource = android.manifest.manifest.application[0].$[`android:${attribute}`];
+    const rules = readFileSync(`plugins/backup-rules/${resource.slice(1)}.xml`, 'utf8').split(element)[1];
+    expect(rules.match(/<\w.*\/>/g)).toEqual(
+      ['pictures', 'spares'].map((folder) => `<exclude domain="file" path="${folder}" />`),
+    );
+  });
+
   test('raises the database limit', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
