@@ -20,7 +20,7 @@ export function useStartup() {
   const storeStatus = useStore(store, (state) => state.status);
   const status = useFontsSettled() ? storeStatus : 'loading';
 
-  useEffect(() => onOtherTabWrite(actions.followKey), []);
+  useEffect(() => onOtherTabWrite(actions.followKeys), []);
 
   useEffect(() => {
     if (status !== 'loading') hideSplash();

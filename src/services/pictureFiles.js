@@ -1,14 +1,29 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { documentFolder, removeIfThere } from './documentFolder';
 
-// An imageUri is relative to the document directory, whose path changes when iOS updates the app.
+// An imageUri is relative to the document directory.
 
 const FOLDER = 'pictures';
-const folder = () => new Directory(Paths.document, FOLDER);
+const folder = documentFolder(FOLDER);
 const fileOf = (imageUri) => new File(Paths.document, imageUri);
 
 export async function keep(temporaryUri, imageUri) {
-  folder().create({ idempotent: true });
+  folder.create();
   await new File(temporaryUri).copy(fileOf(imageUri));
+}
+
+export async function writeBase64(imageUri, base64) {
+  folder.create();
+  // Half a picture must never bear the real name. A draft left by a kill is tidied like any unused picture.
+  const draft = folder.file(`${randomUUID()}.draft.jpg`);
+  try {
+    await draft.write(base64, { encoding: 'base64' });
+    await draft.move(fileOf(imageUri), { overwrite: true });
+  } catch (error) {
+    removeIfThere(draft);
+    throw error;
+  }
 }
 
 /** A `uri` that an Image can show until `close` is called, or null when the picture is missing. */
@@ -22,17 +37,8 @@ export async function readBase64(imageUri) {
   return file.exists ? file.base64() : null;
 }
 
-export async function list() {
-  const pictures = folder();
-  return pictures.exists ? pictures.list().map((file) => `${FOLDER}/${file.name}`) : [];
-}
+export const list = async () => folder.fileNames().map((name) => `${FOLDER}/${name}`);
 
-export async function remove(imageUri) {
-  const file = fileOf(imageUri);
-  if (file.exists) file.delete();
-}
+export const remove = async (imageUri) => removeIfThere(fileOf(imageUri));
 
-export async function removeAll() {
-  const pictures = folder();
-  if (pictures.exists) pictures.delete();
-}
+export const removeAll = async () => folder.remove();

@@ -8,6 +8,8 @@ export async function keep(temporaryUri, imageUri) {
   navigator.storage.persist();
 }
 
+export const writeBase64 = (imageUri, base64) => keep(`data:image/jpeg;base64,${base64}`, imageUri);
+
 export async function open(imageUri) {
   const blob = await get(imageUri, blobs);
   if (!blob) return null;
@@ -26,6 +28,6 @@ export async function readBase64(imageUri) {
   });
 }
 
-export const list = () => keys(blobs);
+export const list = async () => keys(blobs);
 export const remove = (imageUri) => del(imageUri, blobs);
 export const removeAll = () => clear(blobs);

@@ -7,10 +7,15 @@ import { AppError } from '../domain/AppError';
 const LOCK_NAME = 'flowers/writer';
 // A tab's writes to localStorage reach the other tabs a moment later than a lock does.
 const HANDOVER_MS = 100;
+const IDLE_MS = 1000;
+// Writes by another tab are gathered, so that thousands of them are not drawn one by one.
+const GATHER_MS = 30;
 
 const inTurn = new Mutex();
 const requests = new BroadcastChannel(LOCK_NAME);
 let releaseLock = null;
+let finishWriting;
+let idleTimer;
 
 function takeLock() {
   if (!window.isSecureContext) throw new AppError('insecurePage');
@@ -23,25 +28,37 @@ function takeLock() {
 function handOver() {
   return inTurn.runExclusive(async () => {
     if (!releaseLock) return;
+    await finishWriting();
     await new Promise((resolve) => setTimeout(resolve, HANDOVER_MS));
     releaseLock();
     releaseLock = null;
   });
 }
 
-requests.onmessage = handOver;
 // A hidden tab may be frozen, and would then never hear a request.
-document.addEventListener('visibilitychange', () => document.hidden && handOver());
+const handOverIfHidden = () => document.hidden && handOver();
 
-export function asOnlyWriter(task) {
+requests.onmessage = handOver;
+document.addEventListener('visibilitychange', handOverIfHidden);
+
+/** No other tab writes until `task` is done, and `settled()`, which stands for the writes that it left running. */
+export function asOnlyWriter(task, settled) {
   return inTurn.runExclusive(async () => {
     releaseLock ??= await takeLock();
+    finishWriting = settled;
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(handOverIfHidden, IDLE_MS);
     return task();
   });
 }
 
+/** Calls `listener` with the keys that other tabs have written. */
 export function onOtherTabWrite(listener) {
-  const onStorage = (event) => listener(event.key);
+  const keys = [];
+  function onStorage({ key }) {
+    if (keys.length === 0) setTimeout(() => listener(keys.splice(0)), GATHER_MS);
+    keys.push(key);
+  }
   window.addEventListener('storage', onStorage);
   return () => window.removeEventListener('storage', onStorage);
 }

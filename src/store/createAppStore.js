@@ -1,58 +1,93 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { AppError, asAppError } from '../domain/AppError';
+import { logError } from '../services/log';
+import { createBackupActions } from './actions/backupActions';
 import { createCardActions } from './actions/cardActions';
-import { decodeSettings, plantIdOfKey, SETTINGS_KEY } from './format';
+import { createEraseActions } from './actions/eraseActions';
 import { createFormActions } from './actions/formActions';
 import { createPlantActions } from './actions/plantActions';
-import { readEverything } from './storage/readEverything';
+import { createSettingsActions } from './actions/settingsActions';
+import { createUpkeepActions } from './actions/upkeepActions';
+import { isDeckKey } from './format';
+import { emptyData, readEverything } from './storage/readEverything';
 import { createRecords } from './storage/records';
-import { createSettingsActions, emptyData } from './actions/settingsActions';
+import { recover } from './storage/recovery';
+import { createSpares } from './storage/spares';
 
-const ACTION_GROUPS = [createCardActions, createPlantActions, createSettingsActions, createFormActions];
+// A short action is one turn at writing. A long one takes a turn for each small step, so taps come between.
+const SHORT_ACTIONS = [
+  createCardActions,
+  createPlantActions,
+  createSettingsActions,
+  createFormActions,
+  createEraseActions,
+];
+const LONG_ACTIONS = [createUpkeepActions, createBackupActions];
+
+const FAILURE_CODES = {
+  deletePlant: 'deleteFailed',
+  eraseAll: 'eraseFailed',
+  exportDeck: 'exportFailed',
+};
 
 /**
  * The app's state and every action on it. `outside` holds all that they touch:
- * { storage, pictures, temporaryFiles, asOnlyWriter, now, newId }.
+ * { storage, spareFiles, journal, pictures, temporaryFiles, asOnlyWriter, now, newId }.
  */
 export function createAppStore(outside) {
   const { storage, asOnlyWriter } = outside;
   const store = createStore(() => ({ status: 'loading', reminderError: null, ...emptyData() }));
-  const records = createRecords(store, storage);
+  const spares = createSpares(outside);
+  const records = createRecords({ store, storage, spares });
   const oneAtATime = new Mutex();
-  const isReady = () => store.getState().status === 'ready';
+  const inTurn = (task) => oneAtATime.runExclusive(() => asOnlyWriter(task, spares.settled));
+  const context = { ...outside, store, records, spares, inTurn };
+
+  async function readIntoStore() {
+    const { looksWhole, ...data } = await readEverything(storage);
+    store.setState(data);
+    return looksWhole;
+  }
 
   async function load() {
     try {
-      const data = await oneAtATime.runExclusive(() => readEverything(storage));
-      store.setState({ ...data, status: 'ready' });
-    } catch {
+      const looksWhole = await oneAtATime.runExclusive(readIntoStore);
+      // A deck that looks whole is checked against its spares once it is on screen.
+      if (!looksWhole) await recover(context).catch((error) => logError('recovering the deck', error));
+      store.setState({ status: 'ready' });
+    } catch (error) {
+      logError('opening the deck', error);
       store.setState({ status: 'failed' });
     }
   }
 
-  /** Follows a write by another browser tab. A null key means that it cleared the storage. */
-  async function followKey(key) {
-    if (key === null) return load();
-    await oneAtATime.runExclusive(async () => {
-      const plantId = plantIdOfKey(key);
-      if (plantId) await records.refresh(plantId);
-      if (key === SETTINGS_KEY) store.setState({ settings: decodeSettings(await storage.getItem(key)) });
-    });
+  /** Follows writes by another browser tab. A null key means that it cleared the storage. */
+  async function followKeys(keys) {
+    if (keys.includes(null)) return load();
+    const deckKeys = keys.filter(isDeckKey);
+    if (deckKeys.length === 0) return;
+    await oneAtATime
+      .runExclusive(() => records.refresh(deckKeys))
+      .catch((error) => logError('following another tab', error));
   }
 
-  const asWrite =
-    (action) =>
-    async (...args) => {
-      if (!isReady()) throw new AppError('notLoaded');
-      try {
-        return await oneAtATime.runExclusive(() => asOnlyWriter(() => action(...args)));
-      } catch (error) {
-        throw asAppError(error, 'writeFailed');
-      }
-    };
+  const actions = { load, followKeys, dismissRecovered: () => store.setState({ recovered: null }) };
 
-  const writes = ACTION_GROUPS.flatMap((create) => Object.entries(create({ ...outside, store, records })));
-  const actions = Object.fromEntries(writes.map(([name, action]) => [name, asWrite(action)]));
-  return { store, actions: { load, followKey, ...actions } };
+  function addActions(groups, run) {
+    for (const [name, action] of groups.flatMap((create) => Object.entries(create(context)))) {
+      actions[name] = async (...args) => {
+        if (store.getState().status !== 'ready') throw new AppError('notLoaded');
+        try {
+          return await run(() => action(...args));
+        } catch (error) {
+          throw asAppError(error, FAILURE_CODES[name] ?? 'writeFailed');
+        }
+      };
+    }
+  }
+
+  addActions(SHORT_ACTIONS, inTurn);
+  addActions(LONG_ACTIONS, (task) => task());
+  return { store, actions };
 }

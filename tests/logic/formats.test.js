@@ -1,8 +1,10 @@
-import { exportDeck } from '../../src/store/backup/exportDeck';
 import { answersOf } from '../../src/domain/history';
 import formatOne from '../fixtures/format-1.json';
 import { makeRecord } from '../support/records';
+import { exportOf } from './support/exports';
 import { createDevice, startApp, startWith } from './support/memoryDevice';
+
+jest.mock('../../src/services/log');
 
 // The fixture stands for what learners have stored. Never change it: add a new one with a new format.
 test('a deck stored in format 1 opens whole', async () => {
@@ -26,18 +28,6 @@ test('a deck stored in format 1 opens whole', async () => {
 });
 
 describe('the export', () => {
-  function exportOf({ store, device }, overrides) {
-    const file = {
-      text: '',
-      share: jest.fn(),
-      discard: jest.fn(),
-      append: (text) => (file.text += text),
-      ...overrides,
-    };
-    const exportFile = { create: async () => file };
-    return { file, done: exportDeck(store.getState(), { ...device, exportFile, onProgress() {} }) };
-  }
-
   test.each([0, 1, 130])('of %i plants holds every plant, card, answer and picture', async (count) => {
     const records = Array.from({ length: count }, (_, index) =>
       makeRecord(`"${index}" \\ 露草`, {
@@ -63,10 +53,17 @@ describe('the export', () => {
     });
   });
 
-  test('counts the pictures that are missing', async () => {
+  test.each([
+    ['is gone', ({ files }, imageUri) => files.delete(imageUri)],
+    ['is empty', ({ files }, imageUri) => files.set(imageUri, '')],
+    [
+      'throws on reading',
+      ({ pictures }) => jest.spyOn(pictures, 'readBase64').mockRejectedValueOnce(new Error('I/O')),
+    ],
+  ])('counts a picture that %s as missing', async (_name, spoil) => {
     const records = [makeRecord('a'), makeRecord('b')];
     const app = await startWith(records);
-    app.device.files.delete(records[0].plant.imageUri);
+    spoil(app.device, records[0].plant.imageUri);
     const { file, done } = exportOf(app);
     expect((await done).missingPictures).toBe(1);
     expect(Object.keys(JSON.parse(file.text).images)).toEqual([records[1].plant.imageUri]);

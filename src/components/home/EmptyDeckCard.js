@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { centred, colors, radius, space } from '../../styles/theme';
 import { Button } from '../Button';
+import { RestoreButton } from '../storage/RestoreButton';
 import { Text } from '../Text';
 
 export function EmptyDeckCard({ onAdd }) {
@@ -9,6 +10,7 @@ export function EmptyDeckCard({ onAdd }) {
     <View style={styles.card}>
       <Text style={styles.words}>{t('home.empty')}</Text>
       <Button icon="add" label={t('common.addPlant')} onPress={onAdd} />
+      <RestoreButton variant="bare" />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { MAX_PLANTS } from '../../config/limits';
 import { AppError } from '../../domain/AppError';
 import { newCard } from '../../domain/ladder';
 import { pictureUri, plantIdOfPicture } from '../format';
+import { dropPictureIfUnused, writeOrDropPicture } from '../storage/unusedPictures';
 
 /** The refusal to add another plant, or null while there is room. */
 export function checkRoom({ deck, unreadableIds }) {
@@ -9,28 +10,24 @@ export function checkRoom({ deck, unreadableIds }) {
   return isFull ? new AppError('deckFull', { values: { max: MAX_PLANTS } }) : null;
 }
 
-export function createPlantActions({ store, records, pictures, now, newId }) {
-  // Storage decides, since a write that reported failure may still have landed.
-  async function dropPictureIfUnused(imageUri) {
-    try {
-      const { record, isUnreadable } = await records.read(plantIdOfPicture(imageUri));
-      if (!isUnreadable && record?.plant.imageUri !== imageUri) await pictures.remove(imageUri);
-    } catch {
-      // The plant itself is settled, and the next start's tidyPictures tries again.
-    }
-  }
+export function createPlantActions(context) {
+  const { store, records, pictures, now, newId } = context;
 
   async function writeWithPicture(record, picture) {
     if (!picture) return records.write(record);
     const imageUri = pictureUri(record.plant.id, newId());
-    try {
+    await writeOrDropPicture(context, imageUri, async () => {
       await pictures.keep(picture.uri, imageUri);
       await records.write({ ...record, plant: { ...record.plant, imageUri, imageCredit: picture.credit } });
-    } catch (error) {
-      await dropPictureIfUnused(imageUri);
-      throw error;
-    }
-    if (record.plant.imageUri) await dropPictureIfUnused(record.plant.imageUri);
+    });
+    // Not waited for: the old picture has to outlast the old spare.
+    if (record.plant.imageUri) dropPictureIfUnused(context, record.plant.imageUri);
+  }
+
+  async function picturesOf(id) {
+    const { value: record } = await records.read(id);
+    if (record) return [record.plant.imageUri];
+    return (await pictures.list()).filter((imageUri) => plantIdOfPicture(imageUri) === id);
   }
 
   return {
@@ -50,18 +47,11 @@ export function createPlantActions({ store, records, pictures, now, newId }) {
       await writeWithPicture({ ...stored, plant }, picture);
     },
 
+    /** Also deletes a plant whose record cannot be read. */
     async deletePlant(id) {
-      const record = await records.readForChange(id, { mayBeMissing: true });
+      const imageUris = await picturesOf(id);
       await records.remove(id);
-      if (record) await dropPictureIfUnused(record.plant.imageUri);
-    },
-
-    /** Removes pictures that a save or delete left behind when it was cut off. */
-    async tidyPictures() {
-      const inUse = new Set(store.getState().deck.records.map(({ plant }) => plant.imageUri));
-      for (const imageUri of await pictures.list()) {
-        if (!inUse.has(imageUri) && plantIdOfPicture(imageUri)) await dropPictureIfUnused(imageUri);
-      }
+      for (const imageUri of imageUris) await dropPictureIfUnused(context, imageUri);
     },
   };
 }

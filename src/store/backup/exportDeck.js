@@ -1,17 +1,14 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { asAppError } from '../../domain/AppError';
-import { answersOf } from '../../domain/history';
+import { logError } from '../../services/log';
+import { EXPORT_FORMAT, EXPORT_LISTS, EXPORT_VERSION } from '../format/exported';
+import { batchesOf } from '../storage/batches';
 
-const EXPORT_FORMAT = 'flower-name-flashcard';
-const EXPORT_VERSION = 1;
 const RECORDS_PER_WRITE = 50;
-
-const LISTS = { plants: ({ plant }) => plant, cards: ({ card }) => card, answers: answersOf };
 
 async function writeList(file, records, itemsOf) {
   let separator = '';
-  for (let start = 0; start < records.length; start += RECORDS_PER_WRITE) {
-    const items = records.slice(start, start + RECORDS_PER_WRITE).flatMap(itemsOf);
+  for (const batch of batchesOf(records, RECORDS_PER_WRITE)) {
+    const items = batch.flatMap(itemsOf);
     if (items.length === 0) continue;
     await file.append(separator + JSON.stringify(items).slice(1, -1));
     separator = ',';
@@ -21,8 +18,10 @@ async function writeList(file, records, itemsOf) {
 async function writeImages(file, records, pictures, onProgress) {
   let written = 0;
   for (const [index, { plant }] of records.entries()) {
-    const base64 = await pictures.readBase64(plant.imageUri);
-    if (base64 !== null) {
+    const base64 = await pictures
+      .readBase64(plant.imageUri)
+      .catch((error) => logError('reading a picture to export', error));
+    if (base64) {
       await file.append(`${written > 0 ? ',' : ''}${JSON.stringify(plant.imageUri)}:"${base64}"`);
       written += 1;
     }
@@ -32,38 +31,32 @@ async function writeImages(file, records, pictures, onProgress) {
 }
 
 /** Writes the deck piece by piece, so that memory stays flat, and shares it. Resolves to what the file holds. */
-export async function exportDeck(
-  { deck, settings, unreadableIds },
-  { pictures, exportFile, now, onProgress },
-) {
+export async function exportDeck({ store, pictures, now }, createFile, onProgress) {
+  const { deck, settings, unreadableIds } = store.getState();
   const { records } = deck;
   const exportedAt = now();
+  const file = await createFile(`${EXPORT_FORMAT}-${lightFormat(exportedAt, 'yyyy-MM-dd')}.json`);
   try {
-    const file = await exportFile.create(`${EXPORT_FORMAT}-${lightFormat(exportedAt, 'yyyy-MM-dd')}.json`);
-    try {
-      await file.append(
-        JSON.stringify({ format: EXPORT_FORMAT, version: EXPORT_VERSION, exportedAt }).slice(0, -1),
-      );
-      for (const [name, itemsOf] of Object.entries(LISTS)) {
-        await file.append(`,"${name}":[`);
-        await writeList(file, records, itemsOf);
-        await file.append(']');
-      }
-      await file.append(`,"settings":${JSON.stringify(settings)},"images":{`);
-      const pictureCount = await writeImages(file, records, pictures, onProgress);
-      await file.append('}}');
-      await file.share();
-      return {
-        plants: records.length,
-        missingPictures: records.length - pictureCount,
-        unreadable: unreadableIds.length,
-      };
-    } catch (error) {
-      // A part of an export could be mistaken for a backup, and may be what filled the disk.
-      await file.discard();
-      throw error;
+    await file.append(
+      JSON.stringify({ format: EXPORT_FORMAT, version: EXPORT_VERSION, exportedAt }).slice(0, -1),
+    );
+    for (const [name, itemsOf] of Object.entries(EXPORT_LISTS)) {
+      await file.append(`,"${name}":[`);
+      await writeList(file, records, itemsOf);
+      await file.append(']');
     }
+    await file.append(`,"settings":${JSON.stringify(settings)},"images":{`);
+    const pictureCount = await writeImages(file, records, pictures, onProgress);
+    await file.append('}}');
+    await file.share();
+    return {
+      plants: records.length,
+      missingPictures: records.length - pictureCount,
+      unreadable: unreadableIds.length,
+    };
   } catch (error) {
-    throw asAppError(error, 'exportFailed');
+    // A part of an export could be mistaken for a backup, and may be what filled the disk.
+    await file.discard();
+    throw error;
   }
 }

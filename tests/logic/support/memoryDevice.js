@@ -2,16 +2,43 @@ import { createAppStore } from '../../../src/store/createAppStore';
 import { encode, plantKey } from '../../../src/store/format';
 import { minutesAfter, START } from '../../support/records';
 
-/** Storage, picture files and clocks in memory, behind the interfaces that the store uses. */
-export function createDevice({ rows = new Map(), files = new Map(), time = START, ids = 0 } = {}) {
+/** Storage, spare copies, picture files and clocks in memory, behind the interfaces that the store uses. */
+export function createDevice({
+  rows = new Map(),
+  files = new Map(),
+  spares = new Map(),
+  changes = [],
+  mark = 0,
+  time = START,
+  ids = 0,
+} = {}) {
   const device = {
     rows,
     files,
+    spares,
+    mark,
     time,
     ids,
     ticks: 0,
     wait: (minutes) => (device.time = minutesAfter(minutes, device.time)),
-    clone: () => createDevice({ ...device, rows: new Map(rows), files: new Map(files) }),
+    clone: () =>
+      createDevice({
+        ...device,
+        rows: new Map(rows),
+        files: new Map(files),
+        spares: new Map(spares),
+        changes: [...changes],
+      }),
+
+    /** Returns a function that loses every later write to storage, as a browser's crash can. */
+    checkpoint() {
+      const saved = device.clone();
+      return () => {
+        rows.clear();
+        saved.rows.forEach((text, key) => rows.set(key, text));
+        device.mark = saved.mark;
+      };
+    },
 
     now: () => device.time,
     elapsed: () => device.ticks,
@@ -23,9 +50,23 @@ export function createDevice({ rows = new Map(), files = new Map(), time = START
       removeItem: async (key) => void rows.delete(key),
       getAllKeys: async () => [...rows.keys()],
       multiGet: async (keys) => keys.map((key) => [key, rows.get(key) ?? null]),
+      multiSet: async (pairs) => pairs.forEach(([key, text]) => rows.set(key, text)),
       multiRemove: async (keys) => keys.forEach((key) => rows.delete(key)),
     },
+    spareFiles: {
+      write: async (key, text) => void spares.set(key, text),
+      read: async (key) => spares.get(key) ?? null,
+      list: async () => [...spares.keys()],
+      remove: async (key) => void spares.delete(key),
+      removeAll: async () => spares.clear(),
+    },
+    journal: {
+      note: async (change) => void (device.mark = changes.push(change)),
+      markCaughtUp: async () => void (device.mark = changes.length),
+      lostChanges: async () => changes.slice(device.mark),
+    },
     pictures: {
+      writeBase64: async (imageUri, base64) => void files.set(imageUri, atob(base64)),
       keep: async (temporaryUri, imageUri) => void files.set(imageUri, temporaryUri),
       readBase64: async (imageUri) => (files.has(imageUri) ? btoa(files.get(imageUri)) : null),
       list: async () => [...files.keys()],
@@ -44,11 +85,31 @@ export function deviceHolding(records) {
   });
 }
 
+/** Makes every read of a key throw, until its row is written again or removed. */
+export function breakRow({ rows, storage }, brokenKey) {
+  const BROKEN = 'a row that cannot be read';
+  rows.set(brokenKey, BROKEN);
+  for (const name of ['getItem', 'multiGet']) {
+    const read = storage[name];
+    storage[name] = async (keys) => {
+      if ([keys].flat().some((key) => rows.get(key) === BROKEN)) throw new Error('Row too big');
+      return read(keys);
+    };
+  }
+}
+
 /** Starts the app on a device, as a launch does. */
 export async function startApp(device) {
   const app = createAppStore(device);
   await app.actions.load();
   return { ...app, device, deck: () => app.store.getState().deck };
+}
+
+/** Starts the app and lets it do what it does behind the screen after a start. */
+export async function startAndTidy(device) {
+  const app = await startApp(device);
+  for (const step of ['recover', 'refreshSpares', 'tidyPictures']) await app.actions[step]();
+  return app;
 }
 
 export const startWith = (records) => startApp(deviceHolding(records));

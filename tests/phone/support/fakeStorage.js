@@ -1,10 +1,9 @@
+import { Platform } from 'react-native';
+import { androidStorage } from './fakeStorageAndroid';
+import { iosStorage } from './fakeStorageIos';
 import { phone } from './phone';
 
-// Android's limits, at their defaults as in Expo Go.
-const ROW_LIMIT = 2 * 1024 * 1024;
-const DATABASE_LIMIT = 6 * 1024 * 1024;
-
-const sizeOf = (rows) => [...rows.values()].reduce((sum, text) => sum + Buffer.byteLength(text), 0);
+// `phone.rows` is what the disk holds.
 
 const nativeCall =
   (name, operation) =>
@@ -21,25 +20,7 @@ const nativeCall =
     return callback(null, result);
   };
 
-const operations = {
-  getAllKeys: () => [...phone.rows.keys()],
-  multiGet: (keys) =>
-    keys.map((key) => {
-      const text = phone.rows.get(key) ?? null;
-      if (text && Buffer.byteLength(text) > ROW_LIMIT)
-        throw new Error('Row too big to fit into CursorWindow');
-      return [key, text];
-    }),
-  multiSet(pairs) {
-    const rows = new Map([...phone.rows, ...pairs]);
-    if (sizeOf(rows) > DATABASE_LIMIT) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
-    phone.rows = rows;
-  },
-  multiRemove(keys) {
-    if (keys.length === 0) throw new Error('Invalid key');
-    keys.forEach((key) => phone.rows.delete(key));
-  },
-};
+const operations = Platform.select({ android: androidStorage, ios: iosStorage });
 
 export const RNCAsyncStorage = Object.fromEntries(
   Object.entries(operations).map(([name, operation]) => [name, nativeCall(name, operation)]),

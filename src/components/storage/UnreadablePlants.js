@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import { usePicturesByPlant } from '../../hooks/usePicturesByPlant';
+import { useTask } from '../../hooks/useTask';
+import { t } from '../../i18n';
+import { actions, store } from '../../store';
+import { space } from '../../styles/theme';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { ListRow } from '../ListRow';
+import { ErrorNotice, Notice } from '../Notice';
+import { Leaf, StoredPicture } from '../Picture';
+
+// A list's header is drawn whole, and a whole deck can be unreadable.
+const ROWS_AT_A_TIME = 10;
+
+function DeleteDialog({ plantId, onClose }) {
+  const { run, error } = useTask();
+  const confirm = {
+    variant: 'red',
+    label: t('storage.delete'),
+    onPress: () => run(() => actions.deletePlant(plantId).then(onClose)),
+  };
+  return (
+    <Dialog
+      title={t('storage.deleteTitle')}
+      message={t('storage.deleteBody')}
+      confirm={confirm}
+      onCancel={onClose}
+    >
+      <ErrorNotice error={error} />
+    </Dialog>
+  );
+}
+
+function UnreadableList({ plantIds }) {
+  const pictures = usePicturesByPlant();
+  const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
+  const [deletingId, setDeletingId] = useState(null);
+  return (
+    <View>
+      <Notice text={t('storage.unreadableHelp', { count: plantIds.length })} style={styles.inset} />
+      {plantIds.slice(0, rowCount).map((id) => (
+        <ListRow
+          key={id}
+          thumbnail={pictures.has(id) ? <StoredPicture imageUri={pictures.get(id)} /> : <Leaf />}
+          name={t('storage.unreadableName')}
+        >
+          <Button
+            variant="redOutlined"
+            label={t('storage.delete')}
+            onPress={() => setDeletingId(id)}
+            style={styles.delete}
+          />
+        </ListRow>
+      ))}
+      {plantIds.length > rowCount && (
+        <Button
+          variant="bare"
+          label={t('storage.showMore')}
+          onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
+          style={styles.inset}
+        />
+      )}
+      {plantIds.includes(deletingId) && (
+        <DeleteDialog plantId={deletingId} onClose={() => setDeletingId(null)} />
+      )}
+    </View>
+  );
+}
+
+/** The plants whose records could not be put back, each with its picture and a way to delete it. */
+export function UnreadablePlants() {
+  const plantIds = useStore(
+    store,
+    useShallow((state) => state.unreadableIds),
+  );
+  return plantIds.length > 0 && <UnreadableList plantIds={plantIds} />;
+}
+
+const styles = StyleSheet.create({
+  inset: { marginHorizontal: space.l, marginVertical: space.s },
+  delete: { alignSelf: 'flex-start' },
+});

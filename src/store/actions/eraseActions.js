@@ -1,0 +1,31 @@
+import { logError } from '../../services/log';
+import { isAppKey } from '../format';
+import { emptyData, readDeckKeys, readEverything } from '../storage/readEverything';
+import { refreshSpares } from '../storage/refreshSpares';
+
+export function createEraseActions(context) {
+  const { store, storage, spares, pictures, temporaryFiles } = context;
+
+  async function keepWhatIsLeft() {
+    refreshSpares(context).catch((error) => logError('copying what an erase left', error));
+    const { looksWhole, ...data } = await readEverything(storage);
+    store.setState(data);
+  }
+
+  return {
+    /** In this order, so that being cut off neither brings a plant back nor leaves one without its picture. */
+    async eraseAll() {
+      try {
+        await spares.removeAll(await readDeckKeys(storage));
+        const keys = (await storage.getAllKeys()).filter(isAppKey);
+        if (keys.length > 0) await storage.multiRemove(keys);
+      } catch (error) {
+        await keepWhatIsLeft();
+        throw error;
+      }
+      store.setState(emptyData());
+      await pictures.removeAll();
+      await temporaryFiles.removeAll();
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { MAX_PLANTS } from '../../config/limits';
+import { asAppError } from '../../domain/AppError';
+import { logError } from '../../services/log';
+import { plantKey, SETTINGS_KEY, storableText } from '../format';
+import { tooManyPlants } from './exportContents';
+import { readExport } from './readExport';
+import { restorePlant } from './restorePlant';
+
+// Showing each plant as it lands would draw Home thousands of times.
+const PLANTS_PER_SHOWING = 25;
+
+function isBase64(value) {
+  if (typeof value !== 'string' || value.length % 4 !== 0) return false;
+  const end = value.search(/[^A-Za-z0-9+/]/);
+  return end === -1 || ['=', '=='].includes(value.slice(end));
+}
+
+async function takeQuietHours({ store, records }, exported) {
+  const { deck, unreadableIds, settings: current } = store.getState();
+  const settings = { ...current, quietStart: exported?.quietStart, quietEnd: exported?.quietEnd };
+  const isEmpty = deck.records.length + unreadableIds.length === 0;
+  if (isEmpty && storableText(SETTINGS_KEY, settings)) await records.writeSettings(settings);
+}
+
+/**
+ * Adds to the deck what it lacks of an export, a plant at a time. `file` is { size, read(offset, length) }.
+ * Resolves to the counts, with an `error` if it had to stop.
+ */
+export async function restoreDeck(context, file, onProgress) {
+  const { store, records, spares, inTurn } = context;
+  const outcome = { added: 0, present: 0, unusable: 0, missingPictures: 0, filledPictures: 0 };
+  const waitingByPicture = new Map();
+  const unseenKeys = [];
+  let idsInDeck;
+
+  async function begin(contents) {
+    for (const record of contents.records) {
+      const { id, imageUri } = record.plant;
+      if (storableText(plantKey(id), record) && !waitingByPicture.has(imageUri))
+        waitingByPicture.set(imageUri, record);
+      else outcome.unusable += 1;
+    }
+    const { deck, unreadableIds } = store.getState();
+    const idsOf = (list) => list.map(({ plant }) => plant.id);
+    idsInDeck = new Set(idsOf(deck.records));
+    const idsAfter = new Set([...idsInDeck, ...unreadableIds, ...idsOf([...waitingByPicture.values()])]);
+    if (idsAfter.size > MAX_PLANTS) throw tooManyPlants();
+    // Before any plant, since a second run would no longer find the deck empty.
+    await inTurn(() => takeQuietHours(context, contents.settings));
+  }
+
+  async function showAdded() {
+    const keys = unseenKeys.splice(0);
+    if (keys.length === 0) return;
+    await inTurn(() => {
+      spares.copy(keys);
+      return records.refresh(keys);
+    });
+  }
+
+  async function land(imageUri, picture) {
+    const record = waitingByPicture.get(imageUri);
+    if (!waitingByPicture.delete(imageUri)) return;
+    const { id } = record.plant;
+    const base64 = isBase64(picture) ? picture : null;
+    const counts = await inTurn(() =>
+      restorePlant(context, record, base64, { wasInDeck: idsInDeck.has(id) }),
+    );
+    for (const name of counts) outcome[name] += 1;
+    // A plant that is there but not shown was stored by a write that reported failure.
+    if (counts.includes('added') || !idsInDeck.has(id)) unseenKeys.push(plantKey(id));
+    if (unseenKeys.length >= PLANTS_PER_SHOWING) await showAdded();
+  }
+
+  try {
+    try {
+      await readExport(file, { onContents: begin, onPicture: land, onProgress });
+      for (const imageUri of [...waitingByPicture.keys()]) await land(imageUri, null);
+    } finally {
+      await showAdded();
+    }
+    return outcome;
+  } catch (error) {
+    logError('restoring a deck', error);
+    return { ...outcome, error: asAppError(error, 'restoreFailed') };
+  }
+}
