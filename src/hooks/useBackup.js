@@ -18,14 +18,14 @@ function showProgress(share) {
   if (percent > (getState().percent ?? -1)) setState({ percent });
 }
 
-async function run(job, failureCode, work) {
+function run(job, failureCode, work) {
   if (getState().isBusy) return;
   setState({ ...IDLE, job, isBusy: true });
-  const outcome = await work().catch((error) => {
+  const finish = (outcome) => setState({ ...IDLE, job, outcome });
+  work().then(finish, (error) => {
     logError(`running the ${job}`, error);
-    return { error: asAppError(error, failureCode) };
+    finish({ error: asAppError(error, failureCode) });
   });
-  setState({ ...IDLE, job, outcome });
 }
 
 export const startExport = () =>

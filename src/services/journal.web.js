@@ -23,11 +23,13 @@ export async function note(change) {
 
 export const markCaughtUp = () => note({ keys: [], isRemoval: false });
 
+/** [key, change] for the last change to each key, where localStorage has lost it. */
 export async function lostChanges() {
   const mark = Number(localStorage.getItem(MARK_KEY)) || 0;
   const lost = await changes('readonly', (table) =>
     promisifyRequest(table.getAll(IDBKeyRange.lowerBound(mark, true))),
   );
+  const lastChanges = new Map(lost.flatMap((change) => change.keys.map((key) => [key, change])));
   // Without a mark there is no telling whether a record is older than a removal.
-  return mark > 0 ? lost : lost.filter(({ isRemoval }) => !isRemoval);
+  return [...lastChanges].filter(([, { isRemoval }]) => mark > 0 || !isRemoval);
 }

@@ -1,14 +1,19 @@
 import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 
 const blobs = createStore('flowers', 'pictures');
+let persisting;
 
-export async function keep(temporaryUri, imageUri) {
-  await set(imageUri, await (await fetch(temporaryUri)).blob(), blobs);
+async function write(imageUri, blob) {
+  await set(imageUri, blob, blobs);
   // Asks the browser not to evict the deck. Not awaited, since it may put a question to the learner.
-  navigator.storage.persist();
+  persisting ??= navigator.storage.persist();
 }
 
-export const writeBase64 = (imageUri, base64) => keep(`data:image/jpeg;base64,${base64}`, imageUri);
+export const keep = async (temporaryUri, imageUri) =>
+  write(imageUri, await (await fetch(temporaryUri)).blob());
+
+export const writeBase64 = async (imageUri, base64) =>
+  write(imageUri, new Blob([Uint8Array.fromBase64(base64)], { type: 'image/jpeg' }));
 
 export async function open(imageUri) {
   const blob = await get(imageUri, blobs);

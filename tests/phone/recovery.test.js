@@ -44,6 +44,7 @@ test('one record that has gone is put back right after the start', async () => {
   await launchAndTidy();
   phone.rows.delete(plantKey('daisy'));
   await launch();
+  await wait();
   expect(control('Review, 1 due now')).toBeEnabled();
 });
 

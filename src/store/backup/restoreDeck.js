@@ -1,7 +1,8 @@
 import { MAX_PLANTS } from '../../config/limits';
 import { asAppError } from '../../domain/AppError';
+import { findRecord } from '../../domain/deck';
 import { logError } from '../../services/log';
-import { plantKey, SETTINGS_KEY, storableText } from '../format';
+import { plantIdOfKey, plantKey, SETTINGS_KEY, storableText } from '../format';
 import { tooManyPlants } from './exportContents';
 import { readExport } from './readExport';
 import { restorePlant } from './restorePlant';
@@ -16,10 +17,12 @@ function isBase64(value) {
 }
 
 async function takeQuietHours({ store, records }, exported) {
-  const { deck, unreadableIds, settings: current } = store.getState();
-  const settings = { ...current, quietStart: exported?.quietStart, quietEnd: exported?.quietEnd };
-  const isEmpty = deck.records.length + unreadableIds.length === 0;
-  if (isEmpty && storableText(SETTINGS_KEY, settings)) await records.writeSettings(settings);
+  const settings = {
+    ...store.getState().settings,
+    quietStart: exported?.quietStart,
+    quietEnd: exported?.quietEnd,
+  };
+  if (storableText(SETTINGS_KEY, settings)) await records.writeSettings(settings);
 }
 
 /**
@@ -27,11 +30,11 @@ async function takeQuietHours({ store, records }, exported) {
  * Resolves to the counts, with an `error` if it had to stop.
  */
 export async function restoreDeck(context, file, onProgress) {
-  const { store, records, spares, inTurn } = context;
+  const { store, storage, records, spares, inTurn } = context;
   const outcome = { added: 0, present: 0, unusable: 0, missingPictures: 0, filledPictures: 0 };
   const waitingByPicture = new Map();
   const unseenKeys = [];
-  let idsInDeck;
+  let idsAtStart;
 
   async function begin(contents) {
     for (const record of contents.records) {
@@ -40,13 +43,13 @@ export async function restoreDeck(context, file, onProgress) {
         waitingByPicture.set(imageUri, record);
       else outcome.unusable += 1;
     }
-    const { deck, unreadableIds } = store.getState();
-    const idsOf = (list) => list.map(({ plant }) => plant.id);
-    idsInDeck = new Set(idsOf(deck.records));
-    const idsAfter = new Set([...idsInDeck, ...unreadableIds, ...idsOf([...waitingByPicture.values()])]);
-    if (idsAfter.size > MAX_PLANTS) throw tooManyPlants();
+    const storedIds = (await storage.getAllKeys()).map(plantIdOfKey).filter(Boolean);
+    const fileIds = [...waitingByPicture.values()].map(({ plant }) => plant.id);
+    if (new Set([...storedIds, ...fileIds]).size > MAX_PLANTS) throw tooManyPlants();
+    idsAtStart = new Set(storedIds);
+    for (const id of store.getState().unreadableIds) idsAtStart.delete(id);
     // Before any plant, since a second run would no longer find the deck empty.
-    await inTurn(() => takeQuietHours(context, contents.settings));
+    if (storedIds.length === 0) await inTurn(() => takeQuietHours(context, contents.settings));
   }
 
   async function showAdded() {
@@ -64,11 +67,11 @@ export async function restoreDeck(context, file, onProgress) {
     const { id } = record.plant;
     const base64 = isBase64(picture) ? picture : null;
     const counts = await inTurn(() =>
-      restorePlant(context, record, base64, { wasInDeck: idsInDeck.has(id) }),
+      restorePlant(context, record, base64, { wasInDeck: idsAtStart.has(id) }),
     );
     for (const name of counts) outcome[name] += 1;
     // A plant that is there but not shown was stored by a write that reported failure.
-    if (counts.includes('added') || !idsInDeck.has(id)) unseenKeys.push(plantKey(id));
+    if (counts.includes('added') || !findRecord(store.getState().deck, id)) unseenKeys.push(plantKey(id));
     if (unseenKeys.length >= PLANTS_PER_SHOWING) await showAdded();
   }
 

@@ -16,6 +16,9 @@ export const emptyData = () => ({
 
 export const readEntry = async (storage, key) => entryOf(key, await storage.getItem(key));
 
+export const tryReadingEntry = (storage, key) =>
+  readEntry(storage, key).catch((error) => failedEntry(key, error));
+
 async function readBatch(storage, keys) {
   try {
     return (await storage.multiGet(keys)).map(([key, text]) => entryOf(key, text));
@@ -23,7 +26,7 @@ async function readBatch(storage, keys) {
     logError('reading several records', error);
     // One bad row fails its whole batch. If no row at all can be read, this throws and none counts as bad.
     await storage.getItem(UNUSED_KEY);
-    return Promise.all(keys.map((key) => readEntry(storage, key).catch((cause) => failedEntry(key, cause))));
+    return Promise.all(keys.map((key) => tryReadingEntry(storage, key)));
   }
 }
 

@@ -1,6 +1,6 @@
 import { plantKey, SETTINGS_KEY } from '../format';
 import { batchesOf } from './batches';
-import { readEntries } from './readEverything';
+import { readEntries, tryReadingEntry } from './readEverything';
 
 const KEYS_PER_TURN = 50;
 
@@ -46,12 +46,12 @@ async function mend({ store, storage, spares, records }, keys, lostChanges) {
  */
 export async function recover(context) {
   const { store, storage, spares, journal, inTurn } = context;
-  const [spareKeys, changes, [settings]] = await Promise.all([
+  const [spareKeys, changes, settings] = await Promise.all([
     spares.list(),
     journal.lostChanges(),
-    readEntries(storage, [SETTINGS_KEY]),
+    tryReadingEntry(storage, SETTINGS_KEY),
   ]);
-  const lostChanges = new Map(changes.flatMap((change) => change.keys.map((key) => [key, change])));
+  const lostChanges = new Map(changes);
   const soundKeys = new Set(store.getState().deck.records.map(({ plant }) => plantKey(plant.id)));
   if (settings.value) soundKeys.add(SETTINGS_KEY);
   const keys = new Set([...spareKeys.filter((key) => !soundKeys.has(key)), ...lostChanges.keys()]);

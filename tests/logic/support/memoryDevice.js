@@ -63,7 +63,8 @@ export function createDevice({
     journal: {
       note: async (change) => void (device.mark = changes.push(change)),
       markCaughtUp: async () => void (device.mark = changes.length),
-      lostChanges: async () => changes.slice(device.mark),
+      lostChanges: async () =>
+        changes.slice(device.mark).flatMap((change) => change.keys.map((key) => [key, change])),
     },
     pictures: {
       writeBase64: async (imageUri, base64) => void files.set(imageUri, atob(base64)),
