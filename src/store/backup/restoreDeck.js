@@ -11,9 +11,12 @@ import { restorePlant } from './restorePlant';
 const PLANTS_PER_SHOWING = 25;
 
 function isBase64(value) {
-  if (typeof value !== 'string' || value.length % 4 !== 0) return false;
-  const end = value.search(/[^A-Za-z0-9+/]/);
-  return end === -1 || ['=', '=='].includes(value.slice(end));
+  try {
+    return typeof value === 'string' && value.length % 4 === 0 && atob(value) !== '';
+  } catch (error) {
+    logError('decoding a picture', error);
+    return false;
+  }
 }
 
 async function takeQuietHours({ store, records }, exported) {

@@ -2,8 +2,9 @@ import { JSONParser, TokenType } from '@streamparser/json';
 import { AppError } from '../../domain/AppError';
 import { EXPORT_LISTS } from '../format/exported';
 
-// Small enough that parsing one holds up no tap.
-const CHUNK_BYTES = 256 * 1024;
+// Small enough that parsing one holds up no tap. Pictures parse much faster than lists.
+const LIST_CHUNK_BYTES = 128 * 1024;
+const PICTURE_CHUNK_BYTES = 1024 * 1024;
 // A stored picture takes 2 MB of base64 at the very most.
 const MAX_VALUE_BYTES = 8 * 1024 * 1024;
 const MAX_DEPTH = 32;
@@ -45,9 +46,10 @@ export async function streamExport(file, onPiece, onProgress) {
   const parser = createParser(pieces);
   let offset = 0;
   let lastPieceAt = 0;
+  let chunkBytes = LIST_CHUNK_BYTES;
 
   while (offset < file.size) {
-    const bytes = await file.read(offset, CHUNK_BYTES).catch((cause) => {
+    const bytes = await file.read(offset, chunkBytes).catch((cause) => {
       throw new AppError('fileUnreadable', { cause });
     });
     if (bytes.length === 0) break;
@@ -58,8 +60,11 @@ export async function streamExport(file, onPiece, onProgress) {
       throw new AppError('fileNotJson', { cause });
     } finally {
       // What came before a fault still counts, and may name a better cause.
-      if (pieces.length > 0) lastPieceAt = offset;
-      for (const piece of pieces.splice(0)) await onPiece(piece);
+      for (const piece of pieces.splice(0)) {
+        lastPieceAt = offset;
+        chunkBytes = piece.part === 'images' ? PICTURE_CHUNK_BYTES : LIST_CHUNK_BYTES;
+        await onPiece(piece);
+      }
     }
     if (offset - lastPieceAt > MAX_VALUE_BYTES) throw new AppError('fileValueTooLarge');
     onProgress(offset / file.size);
