@@ -27,7 +27,7 @@ export function LoadFailedScreen() {
       title={t('failure.loadTitle')}
       message={t('failure.load')}
       label={t('common.retry')}
-      onPress={() => void actions.load()}
+      onPress={actions.load}
     />
   );
 }

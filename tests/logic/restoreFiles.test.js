@@ -39,6 +39,7 @@ test.each([
   ['with sorted keys', withKeys((entries) => entries.sort())],
   ['with its keys reversed', withKeys((entries) => entries.reverse())],
   ['with escapes', TEXT.replace(/[^ -~]|\//g, escaped)],
+  ['with its times in another zone', TEXT.replaceAll('T09:00:00.000Z', 'T14:30:00+05:30')],
   ['without settings', changed((file) => delete file.settings)],
   ['with unknown fields', changed((file) => Object.assign(file.plants[0], { tags: (file.tags = ['a']) }))],
 ])('an export %s gives the same deck, wherever its chunks end', async (_name, text) => {
@@ -107,6 +108,7 @@ test.each([
   ['has no card', changed(({ cards }) => cards.shift())],
   ['is off the ladder', changed(({ cards }) => (cards[0].step = 11))],
   ['has an answer without a time', changed(({ answers }) => (answers[1].answeredAt = 'today'))],
+  ['has a time without a zone', changed(({ cards }) => (cards[0].dueAt = '2027-05-03T10:00:00'))],
   ['has an unknown result', changed(({ answers }) => (answers[1].result = 'kind of'))],
   ['has an answer off the ladder', changed(({ answers }) => (answers[1].stepBefore = 12))],
   ['has an id that climbs out', TEXT.replaceAll(FIRST_ID, '../../a')],

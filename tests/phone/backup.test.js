@@ -18,7 +18,7 @@ import { fillDisk, freeDisk } from './support/fakeDisk';
 import { offerDocument } from './support/fakeDocuments';
 import { phone } from './support/phone';
 
-jest.mock('../../src/services/log');
+jest.spyOn(console, 'warn').mockImplementation(() => {});
 
 const daisy = makeRecord('Daisy', { step: 2 });
 const FIRST_EXPORT = readFileSync('tests/fixtures/export-1.json', 'utf8');

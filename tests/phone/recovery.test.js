@@ -7,7 +7,7 @@ import { control, filesUnder, install, launch, storedRecords, tap, wait } from '
 import { fillDisk, freeDisk } from './support/fakeDisk';
 import { phone } from './support/phone';
 
-jest.mock('../../src/services/log');
+jest.spyOn(console, 'warn').mockImplementation(() => {});
 
 const daisy = makeRecord('Daisy', { step: 2 });
 // Long enough for iOS to give it a file of its own.

@@ -9,7 +9,7 @@ import { makeRecord } from '../support/records';
 import { control, filesUnder, install, launch, quit, storedRecords, tap, tapText, wait } from './support/app';
 import { phone } from './support/phone';
 
-jest.mock('../../src/services/log');
+jest.spyOn(console, 'warn').mockImplementation(() => {});
 
 const daisy = makeRecord('Daisy', { step: 2 });
 const manyPlants = (count, options) =>

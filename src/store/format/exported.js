@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { answersOf, isHistory, withAnswer } from '../../domain/history';
 import { isTime } from './checks';
 
@@ -24,15 +25,29 @@ const PLANT_FIELDS = [
 const CARD_FIELDS = ['plantId', 'state', 'step', 'dueAt', 'lastAnsweredAt', 'lapses'];
 const ANSWER_FIELDS = ['answeredAt', 'result', 'stateBefore', 'stepBefore'];
 
-const only = (fields) => (item) => Object.fromEntries(fields.map((field) => [field, item?.[field] ?? null]));
+const ENDS_WITH_ZONE = /:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)$/;
+
+/** Some JSON tools write times back in a form of their own. One that names no zone is left to be refused. */
+function asStored(time) {
+  if (isTime(time) || typeof time !== 'string' || !ENDS_WITH_ZONE.test(time)) return time;
+  return parseISO(time).toJSON() ?? time;
+}
+
+const only = (fields) => (item) =>
+  Object.fromEntries(
+    fields.map((field) => [field, (field.endsWith('At') ? asStored(item?.[field]) : item?.[field]) ?? null]),
+  );
+
 export const plantFrom = only(PLANT_FIELDS);
 export const cardFrom = only(CARD_FIELDS);
+const answerFrom = only(ANSWER_FIELDS);
 
 /** An exported answer as a piece of a record's history, or null if it would not come out of one the same. */
-export function historyFrom(answer) {
-  if (!isTime(answer?.answeredAt)) return null;
-  const cardBefore = { state: String(answer.stateBefore), step: Number(answer.stepBefore) };
-  const history = withAnswer('', cardBefore, String(answer.result), new Date(answer.answeredAt));
+export function historyFrom(item) {
+  const answer = answerFrom(item);
+  const { answeredAt, result, stateBefore, stepBefore } = answer;
+  if (!isTime(answeredAt) || !result || !stateBefore) return null;
+  const history = withAnswer('', { state: stateBefore, step: stepBefore }, result, new Date(answeredAt));
   if (!isHistory(history)) return null;
   const [unpacked] = answersOf({ plant: {}, history });
   return ANSWER_FIELDS.every((field) => unpacked[field] === answer[field]) ? history : null;
