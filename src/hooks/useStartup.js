@@ -1,6 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { useEffect } from 'react';
 import { create, useStore } from 'zustand';
+import { logError } from '../services/log';
 import { hideSplash } from '../services/splash';
 import { onOtherTabWrite } from '../services/tabs';
 import { actions, store } from '../store';
@@ -11,7 +12,10 @@ const useFontsSettled = create(() => false);
 /** Asks for the fonts and the deck. Called before the first render, so that they arrive while it runs. */
 export function beginStartup() {
   // A font that fails to load is no reason to keep the learner from their deck.
-  Promise.allSettled([loadAsync(FONT_FILES)]).then(() => useFontsSettled.setState(true));
+  loadAsync(FONT_FILES)
+    .catch((error) => logError('loading the fonts', error))
+    .then(() => useFontsSettled.setState(true));
+  onOtherTabWrite(actions.followKeys);
   actions.load();
 }
 
@@ -19,8 +23,6 @@ export function beginStartup() {
 export function useStartup() {
   const storeStatus = useStore(store, (state) => state.status);
   const status = useFontsSettled() ? storeStatus : 'loading';
-
-  useEffect(() => onOtherTabWrite(actions.followKeys), []);
 
   useEffect(() => {
     if (status !== 'loading') hideSplash();

@@ -2,4 +2,4 @@
 
 export const asOnlyWriter = (task) => task();
 
-export const onOtherTabWrite = () => () => {};
+export function onOtherTabWrite() {}

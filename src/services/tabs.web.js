@@ -55,10 +55,8 @@ export function asOnlyWriter(task, settled) {
 /** Calls `listener` with the keys that other tabs have written. */
 export function onOtherTabWrite(listener) {
   const keys = [];
-  function onStorage({ key }) {
+  window.addEventListener('storage', ({ key }) => {
     if (keys.length === 0) setTimeout(() => listener(keys.splice(0)), GATHER_MS);
     keys.push(key);
-  }
-  window.addEventListener('storage', onStorage);
-  return () => window.removeEventListener('storage', onStorage);
+  });
 }

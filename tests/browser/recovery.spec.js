@@ -75,6 +75,7 @@ test('records that cannot be put back are listed in Deck with their pictures, an
   await app.tap('Deck');
   await expect(app.text('Unreadable plant')).toHaveCount(2);
   await expectLoaded(page.locator('img').last());
+  await expect(page.getByText('No plants yet')).toHaveCount(0);
 
   await app.tap('Delete', 'Delete');
   await expect(app.text('Unreadable plant')).toHaveCount(1);

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { encode, plantKey, SETTINGS_KEY } from '../../src/store/format';
 import formatOne from '../fixtures/format-1.json';
 import { makeRecord } from '../support/records';
@@ -57,6 +58,15 @@ describe('a start', () => {
     const { device } = await startWithSpares();
     device.rows.clear();
     expect((await startApp(device)).deck().records).toEqual([daisy, poppy]);
+  });
+
+  test('in two tabs at once gives both the deck', async () => {
+    const { device } = await startWithSpares();
+    const lock = new Mutex();
+    device.asOnlyWriter = (task) => lock.runExclusive(task);
+    device.rows.clear();
+    for (const tab of await Promise.all([startApp(device), startApp(device)]))
+      expect(tab.deck().records).toEqual([daisy, poppy]);
   });
 
   test('with a deck of format 1 waits for no spare, and makes them afterwards', async () => {
@@ -180,6 +190,20 @@ describe('after a crash that loses the last writes to storage', () => {
     expect((await startAndTidy(device)).deck().records).toEqual(deck().records);
     expect([device.rows, device.files]).toEqual([confirmed.rows, confirmed.files]);
     expect(await device.journal.lostChanges()).toEqual([]);
+  });
+
+  test.each([
+    ['spareFiles', 'read'],
+    ['storage', 'multiSet'],
+  ])('a start at which %s.%s fails leaves the newer spare for the next', async (service, method) => {
+    const { device, actions } = await startWithSpares();
+    const crash = device.checkpoint();
+    const { after } = await actions.answer(daisy.card, 'know');
+    await settle();
+    crash();
+    jest.spyOn(device[service], method).mockImplementationOnce(failing('I/O'));
+    await expect(startAndTidy(device)).rejects.toThrow('writeFailed');
+    expect((await startAndTidy(device)).deck().records[0].card).toEqual(after);
   });
 
   test('a plant whose first spare could not be written has its old picture', async () => {

@@ -30,8 +30,8 @@ async function mend({ store, storage, spares, records }, keys, lostChanges) {
     copies.filter((spare, index) => verdictOn(stored[index], spare, lostChanges.get(spare.key)) === verdict);
   const [putBack, removed] = [judged('putBack'), judged('remove')];
 
-  // Shown first, so that on a full disk the plants still open. They are read from their spares meanwhile.
-  records.show([...putBack, ...removed, ...judged('unreadable')]);
+  // Shown first, so that on a full disk the plants still open. Another tab may have put some back already.
+  records.show([...stored.filter(({ value }) => value), ...putBack, ...removed, ...judged('unreadable')]);
   if (removed.length > 0) await storage.multiRemove(removed.map(({ key }) => key));
   if (putBack.length > 0) {
     store.setState((state) => withRecovered(state, putBack));
