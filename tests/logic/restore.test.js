@@ -38,13 +38,16 @@ test('a plant that is in the deck keeps its newer name, picture and progress', a
 });
 
 test('damaged records are replaced, and one of a newer version is not', async () => {
-  const records = [makeRecord('Aster'), daisy, poppy];
+  const records = [makeRecord('Aster'), daisy, poppy, makeRecord('Rose')];
   const device = deviceHolding(records);
-  device.rows.set(plantKey('aster'), '{"version":2}').set(plantKey('daisy'), '{"ver');
+  device.rows
+    .set(plantKey('aster'), '{"version":2}')
+    .set(plantKey('daisy'), '{"ver')
+    .set(plantKey('rose'), null);
   breakRow(device, plantKey('poppy'));
   const app = await startApp(device);
-  expect(await restore(app, await exportHolding(records))).toEqual({ ...NOTHING, added: 2, present: 1 });
-  expect(app.store.getState()).toMatchObject({ deck: { records: [daisy, poppy] }, unreadableIds: ['aster'] });
+  expect(await restore(app, await exportHolding(records))).toEqual({ ...NOTHING, added: 3, present: 1 });
+  expect([app.deck().records, app.store.getState().unreadableIds]).toEqual([records.slice(1), ['aster']]);
 });
 
 describe('a missing picture', () => {

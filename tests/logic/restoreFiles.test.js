@@ -100,6 +100,11 @@ test('a file cut short anywhere lands only whole plants, and the whole file adds
   }
 });
 
+test('a plant that is listed twice lands once', async () => {
+  const text = changed(({ plants }) => plants.push(plants[0]));
+  expect(await restore(await startWith([]), text)).toMatchObject({ added: 3, unusable: 1 });
+});
+
 const { id: FIRST_ID, imageUri: FIRST_PICTURE } = JSON.parse(TEXT).plants[0];
 
 test.each([

@@ -69,6 +69,14 @@ describe('a start', () => {
       expect(tab.deck().records).toEqual([daisy, poppy]);
   });
 
+  test('puts no older spare over a record that another tab has just written', async () => {
+    const { device, actions, deck } = await startApp(deviceHolding([poppy]));
+    device.rows.set(DAISY, encode(daisy));
+    device.spares.set(DAISY, encode(makeRecord('Daisy')));
+    await actions.recover();
+    expect(deck().records).toEqual([daisy, poppy]);
+  });
+
   test('with a deck of format 1 waits for no spare, and makes them afterwards', async () => {
     const device = createDevice({ rows: new Map(Object.entries(formatOne)) });
     const calls = ['list', 'read', 'write'].map((name) => jest.spyOn(device.spareFiles, name));
@@ -90,7 +98,9 @@ describe('a start', () => {
     const { device } = await startWithSpares();
     device.rows.set(DAISY, '{"version":2}');
     const before = device.clone();
-    expect((await startAndTidy(device)).store.getState().unreadableIds).toEqual(['daisy']);
+    const { store, actions } = await startAndTidy(device);
+    expect(store.getState().unreadableIds).toEqual(['daisy']);
+    await expect(actions.answer(daisy.card, 'know')).rejects.toThrow('plantUnreadable');
     expect([device.rows, device.spares, device.files]).toEqual([before.rows, before.spares, before.files]);
   });
 
@@ -106,13 +116,20 @@ describe('a start', () => {
     const { device } = await startWithSpares();
     device.rows.clear();
     device.storage.multiSet = failing('ENOSPC');
-    const { actions, deck } = await startAndTidy(device);
+    const { actions, deck } = await startApp(device);
     await actions.answer(daisy.card, 'know');
     expect([deck().records.map(({ card }) => card.step), device.files.size]).toEqual([[7, 0], 2]);
   });
 });
 
 describe('tidying keeps the picture', () => {
+  test('of a record that storage lists but has no value for', async () => {
+    const device = deviceHolding([daisy]);
+    device.rows.set(DAISY, null);
+    expect((await startAndTidy(device)).store.getState().unreadableIds).toEqual(['daisy']);
+    expect(device.files.size).toBe(1);
+  });
+
   test.each([
     ['that only a spare uses', () => {}],
     ['of a spare that cannot be read', ({ spareFiles }) => (spareFiles.read = failing('I/O'))],
@@ -171,6 +188,22 @@ test('a spare that could not be written is written with the next one', async () 
   await actions.answer(poppy.card, 'know');
   await settle();
   expect(device.spares).toEqual(device.rows);
+});
+
+test('a read that fails once refuses the change, so that no older spare is written over the record', async () => {
+  const { device, actions } = await startWithSpares();
+  jest.spyOn(device.storage, 'getItem').mockImplementationOnce(failing('I/O'));
+  await expect(actions.resetProgress('daisy')).rejects.toThrow('writeFailed');
+});
+
+test.each([
+  ['I/O', [daisy, poppy]],
+  ['QuotaExceededError', [poppy]],
+])('a delete that cannot be noted (%s) goes on only if the store is full', async (cause, left) => {
+  const { device, actions, deck } = await startWithSpares();
+  device.journal.note = failing(cause);
+  await Promise.allSettled([actions.deletePlant('daisy')]);
+  expect(deck().records).toEqual(left);
 });
 
 describe('after a crash that loses the last writes to storage', () => {
