@@ -1,8 +1,5 @@
 import { createInstance } from 'i18next';
-import editor from './locales/en/editor.json';
-import learning from './locales/en/learning.json';
-import reminders from './locales/en/reminders.json';
-import storage from './locales/en/storage.json';
+import en from './locales/en.json';
 
 // Letters of the scripts that run right to left, and the controls that set a direction.
 const RIGHT_TO_LEFT =
@@ -22,13 +19,11 @@ function isolate(value) {
 const i18n = createInstance();
 i18n.init({
   lng: 'en',
-  resources: {},
+  resources: { en: { translation: en } },
   initAsync: false,
   // In place of HTML escaping, which would only garble names such as Colt's-foot.
   interpolation: { escape: isolate },
 });
-for (const strings of [learning, editor, reminders, storage])
-  i18n.addResourceBundle('en', 'translation', strings, true);
 
 export const t = i18n.getFixedT('en');
 

@@ -4,8 +4,8 @@ import { USER_AGENT } from '../config/species';
 import { logError } from './log';
 
 const PICKER_FOLDER = 'ImagePicker';
-// The first two are where expo-image-picker and expo-image-manipulator leave their files.
-const FOLDERS = [PICKER_FOLDER, 'ImageManipulator', 'downloads', 'exports'];
+// The first three are where Expo's modules leave their files.
+const FOLDERS = [PICKER_FOLDER, 'ImageManipulator', 'DocumentPicker', 'downloads', 'exports'];
 
 function removeFolder(name) {
   const folder = new Directory(Paths.cache, name);

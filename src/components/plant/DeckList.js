@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import { store } from '../../store';
 import { styles } from '../../styles/ListScreen.style';
 import { Field } from '../Field';
+import { UnreadablePlants } from '../storage/UnreadablePlants';
 import { Text } from '../Text';
 import { DeckRow } from './DeckRow';
 
@@ -48,6 +49,7 @@ export function DeckList({ records, now }) {
         ref={list}
         data={found}
         renderItem={({ item }) => <DeckRow record={item} matchedName={matchedName(item.plant)} now={now} />}
+        ListHeaderComponent={UnreadablePlants}
         ListEmptyComponent={<NothingListed isSearch={records.length > 0} />}
         keyExtractor={byPosition}
         windowSize={5}

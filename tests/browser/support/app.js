@@ -68,7 +68,8 @@ function driver(page, url) {
     records: () => inStorage(async () => (await window.appStorage.read()).deck.records),
     card: async () => (await app.records())[0].card,
     pictureFiles: () => inStorage(() => window.appStorage.pictures.list()),
-    storedText: () => page.evaluate(() => ({ ...localStorage })),
+    // Less the journal's mark, which every write moves on.
+    storedText: () => page.evaluate(() => ({ ...localStorage, 'flowers/journal': undefined })),
   };
   return app;
 }

@@ -7,6 +7,7 @@ import { beginStartup } from '../../../src/hooks/useStartup';
 import { tapGuard } from '../../../src/hooks/useTapGuard';
 import { store } from '../../../src/store';
 import { encode, plantKey, SETTINGS_KEY } from '../../../src/store/format';
+import { endProcess } from './fakeStorageIos';
 import { phone } from './phone';
 
 const appStateListeners = new Set();
@@ -30,6 +31,7 @@ export async function quit() {
 /** Starts the app afresh, with nothing in memory from before. */
 export async function launch() {
   await quit();
+  endProcess();
   store.setState(store.getInitialState(), true);
   tapGuard.accept({ time: -Infinity });
   beginStartup();
@@ -76,7 +78,11 @@ export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(
 export const storedRecords = () =>
   [...phone.rows].filter(([key]) => key.includes('/plant/')).map(([, text]) => JSON.parse(text));
 
+/** Every file but the records' spare copies. */
 export const filesUnder = (folder) =>
-  folder.list().flatMap((entry) => (entry instanceof Directory ? filesUnder(entry) : entry));
+  folder
+    .list()
+    .filter(({ name }) => name !== 'spares')
+    .flatMap((entry) => (entry instanceof Directory ? filesUnder(entry) : entry));
 
 export const pendingReminders = () => [...phone.scheduled.values()].map(({ date }) => date);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import { START } from '../../support/records';
+import { ExpoDocumentPicker } from './fakeDocuments';
 import * as media from './fakeMedia';
 import * as notifications from './fakeNotifications';
 import { RNCAsyncStorage } from './fakeStorage';
@@ -27,6 +28,7 @@ const FAKES = {
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationsHandlerModule: {},
   ExpoTopicSubscriptionModule: {},
+  ExpoDocumentPicker,
   ExpoCrypto: { randomUUID },
   ExpoSpeech: {
     stop: async () => void (phone.speaking = null),
