@@ -8,7 +8,7 @@ import { Text } from './Text';
 /** Open for as long as it is rendered. `confirm` holds the main Button's props, if there is one. */
 export function Dialog({ title, message, confirm, cancelLabel = t('common.cancel'), onCancel, children }) {
   return (
-    <Overlay transparent label={title} onClose={onCancel}>
+    <Overlay isDialog label={title} onClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.around}>
           <View style={styles.box}>

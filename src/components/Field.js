@@ -14,7 +14,7 @@ export function Field({ label, hideLabel, help, error, multiline, onFocus, ...pr
   const noteId = useId();
   const note = error ?? help;
   return (
-    <View style={styles.field} onStartShouldSetResponderCapture={guard.begin}>
+    <View style={styles.field}>
       {!hideLabel && (
         <Text variant="label" aria-hidden>
           {label}
@@ -35,7 +35,9 @@ export function Field({ label, hideLabel, help, error, multiline, onFocus, ...pr
         spellCheck={false}
         maxLength={LONGEST_INPUT}
         multiline={multiline}
-        onFocus={(event) => (guard.takeEcho() ? event.target.blur() : onFocus?.(event))}
+        onPressIn={guard.begin}
+        onBlur={guard.takeStray}
+        onFocus={(event) => (guard.takeStray() ? event.target.blur() : onFocus?.(event))}
         placeholderTextColor={colors.muted}
         style={[typography.body, fieldBox, multiline && styles.multiline, error && styles.invalid]}
         {...props}

@@ -14,13 +14,21 @@ export function withAnswer(history, cardBefore, result, now) {
 export const withoutLastAnswer = (history) =>
   history.slice(0, history.lastIndexOf(';', history.length - 2) + 1);
 
-/** The step of a sorted card at `moment`, or where sorting has put it since. Reads back no further than that. */
-export function stepAt({ card, history }, moment) {
+/**
+ * The step of a sorted card at `moment`, or where sorting has put it since. Reads back no further than that, nor
+ * past an answer dated after `now`: a wrong clock gave it, at a time that nobody knows.
+ */
+export function stepAt({ card, history }, moment, now) {
   let { step } = card;
   for (let rest = history; rest !== '';) {
     const earlier = withoutLastAnswer(rest);
     const [time, , stateBefore, stepBefore] = rest.slice(earlier.length, -1).split(',');
-    if (Number(time) <= moment.getTime() || STATES[stateBefore] === 'unsorted') break;
+    if (
+      Number(time) <= moment.getTime() ||
+      Number(time) > now.getTime() ||
+      STATES[stateBefore] === 'unsorted'
+    )
+      break;
     step = Number(stepBefore);
     rest = earlier;
   }

@@ -20,7 +20,7 @@ export function movesThisWeek(deck, now) {
   const moves = { climbed: 0, slipped: 0 };
   for (const record of deck.schedule) {
     if (record.card.lastAnsweredAt <= weekAgoText) continue;
-    const change = record.card.step - stepAt(record, weekAgo);
+    const change = record.card.step - stepAt(record, weekAgo, now);
     if (change > 0) moves.climbed += 1;
     if (change < 0) moves.slipped += 1;
   }

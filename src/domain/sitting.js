@@ -78,8 +78,10 @@ function catchUp(sitting) {
 function withoutLastAnswer(sitting) {
   const answers = sitting.answers.slice(0, -1);
   const rounds = sitting.rounds.filter(({ start }) => start <= answers.length);
-  return { ...sitting, answers, rounds, isPaused: false };
+  return { ...sitting, answers, rounds };
 }
+
+const answersInRound = ({ answers, rounds }) => answers.length - rounds.at(-1).start;
 
 const isFinal = (error) => FINAL_REFUSALS.includes(error.code);
 
@@ -90,13 +92,14 @@ const TRANSITIONS = {
 
   answered(sitting, { answer }) {
     const dealt = deal({ ...sitting, answers: [...sitting.answers, answer] });
-    const endsRound = sitting.queue.hasRounds && dealt.answers.length % ROUND_SIZE === 0;
+    const endsRound = sitting.queue.hasRounds && answersInRound(dealt) % ROUND_SIZE === 0;
     return endsRound && dealt.left >= FEWEST_FOR_A_ROUND ? readQueue({ ...dealt, isPaused: true }) : dealt;
   },
 
   answerFailed: (sitting, { error }) => ({ ...(isFinal(error) ? deal(sitting) : catchUp(sitting)), error }),
 
-  undone: (sitting) => deal(withoutLastAnswer(sitting), sitting.answers.at(-1).before),
+  undone: (sitting) =>
+    deal({ ...withoutLastAnswer(sitting), isPaused: false }, sitting.answers.at(-1).before),
 
   undoFailed: (sitting, { error }) => ({
     ...catchUp(isFinal(error) ? withoutLastAnswer(sitting) : sitting),
@@ -119,10 +122,11 @@ export function nextSitting(sitting, event, { deck, now }) {
 }
 
 /** How many answers of this round are `done`, and its `size`. A short rest of the queue joins the round. */
-export function roundProgress({ queue, answers, rounds, left, isPaused }) {
-  const done = answers.length - rounds.at(-1).start;
+export function roundProgress(sitting) {
+  const { queue, left, isPaused } = sitting;
+  const done = answersInRound(sitting);
   if (isPaused) return { done, size: done };
-  const untilPause = ROUND_SIZE - (answers.length % ROUND_SIZE);
+  const untilPause = ROUND_SIZE - (done % ROUND_SIZE);
   const willPause = queue.hasRounds && left - untilPause >= FEWEST_FOR_A_ROUND;
   return { done, size: done + (willPause ? untilPause : left) };
 }

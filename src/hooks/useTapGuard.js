@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { Platform } from 'react-native';
 import { createTapGuard } from '../domain/tapGuard';
 
 /** One for the whole app, since the second tap lands on whatever the first brought up. */
@@ -11,21 +12,31 @@ const tapOf = ({ nativeEvent: { timestamp, pageX, pageY }, timeStamp }) => ({
   y: pageY,
 });
 
-/** `begin` notes a press, `takeEcho` says whether it began as a second tap, and `counts` whether to act on its end. */
-export function useTapGuard() {
-  const beganAsEcho = useRef(false);
+// A browser moves the focus and opens its pickers by itself.
+if (Platform.OS === 'web') {
+  const holdBack = (event) =>
+    tapGuard.isEcho(tapOf({ nativeEvent: event, timeStamp: event.timeStamp })) && event.preventDefault();
+  for (const type of ['mousedown', 'click']) window.addEventListener(type, holdBack, true);
+}
 
-  function takeEcho() {
-    const wasEcho = beganAsEcho.current;
-    beganAsEcho.current = false;
-    return wasEcho;
+/**
+ * `begin` notes a press. `takeStray` says whether it began as a second tap or on another `subject`, and `counts`
+ * whether to act on its end. A screen reader presses without beginning.
+ */
+export function useTapGuard(subject) {
+  const press = useRef(null);
+
+  function takeStray() {
+    const begun = press.current;
+    press.current = null;
+    return begun !== null && (begun.isEcho || begun.subject !== subject);
   }
 
   return {
     begin(event) {
-      beganAsEcho.current = tapGuard.isEcho(tapOf(event));
+      press.current = { isEcho: tapGuard.isEcho(tapOf(event)), subject };
     },
-    takeEcho,
-    counts: (event) => !takeEcho() && tapGuard.accept(tapOf(event)),
+    takeStray,
+    counts: (event) => !takeStray() && tapGuard.accept(tapOf(event)),
   };
 }

@@ -1,4 +1,4 @@
-import { Field } from '../components/Field';
+import { NameField } from '../components/sitting/NameField';
 import { ReviewSummary } from '../components/sitting/ReviewSummary';
 import { Sitting } from '../components/sitting/Sitting';
 import { REVIEW_QUEUE } from '../domain/queue';
@@ -12,18 +12,7 @@ export function ReviewScreen() {
       title={t('review.title')}
       sitting={sitting}
       controls={controls}
-      underQuestion={
-        <Field
-          key={sitting.turn}
-          hideLabel
-          label={t('review.typeName')}
-          placeholder={t('review.optional')}
-          onChangeText={controls.type}
-          onSubmitEditing={controls.reveal}
-          autoCapitalize="none"
-          enterKeyHint="done"
-        />
-      }
+      underQuestion={<NameField turn={sitting.turn} isRevealed={sitting.isRevealed} controls={controls} />}
       summary={!sitting.shown && <ReviewSummary sitting={sitting} controls={controls} />}
     />
   );

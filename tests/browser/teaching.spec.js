@@ -24,8 +24,10 @@ test('the name of another plant shows its thumbnail, and Compare shows both', as
   await expect(comparison).toContainText(/Red campionOpens by dayWhite campionScented at night/);
   for (const place of [0, 1])
     await expect(comparison.getByRole('img').nth(place)).toBeInViewport({ ratio: 0.99 });
-  await app.tap('Close');
+  await page.evaluate(() => history.back());
+  await expect(comparison).toHaveCount(0);
   await expect(app.button('I know it')).toBeVisible();
+  await expect(page).toHaveURL(/review/);
 });
 
 test('misses are told from the second, and a third with no note offers a hint', async ({ app, page }) => {

@@ -1,14 +1,19 @@
 import { buildDeck } from '../../src/domain/deck';
 import { foldText } from '../../src/domain/names/fold';
+import { givesAway } from '../../src/domain/names/givesAway';
 import { languageOf } from '../../src/domain/names/language';
 import { markDifferences } from '../../src/domain/names/slips';
-import { givesAway, judgeTypedName } from '../../src/domain/names/verdict';
+import { judgeTypedName } from '../../src/domain/names/verdict';
 import { t } from '../../src/i18n';
 import { makeRecord } from '../support/records';
 import { SAME_NAMES } from '../support/sameNames';
 
 const whiteCampion = makeRecord('White campion', { scientificName: 'Silene latifolia Poir.' });
-const deck = buildDeck([whiteCampion, makeRecord('Potentilla recta')]);
+const deck = buildDeck([
+  whiteCampion,
+  makeRecord('Potentilla recta'),
+  makeRecord('Prunus cerasifera Pissardii'),
+]);
 const plantNamed = (name, options) => makeRecord(name, options).plant;
 const judge = (stored, typed) => judgeTypedName(plantNamed(stored), typed, deck);
 
@@ -28,6 +33,7 @@ describe('a typed name', () => {
     ['coughwort old', 'alternative'],
     ['\u0643اسن\u064a', 'alternative'],
     ['mentha x piperita', 'scientific'],
+    ['Coltsfoot (Mentha piperita)', 'display'],
     ['ふきたんほほ', 'none'],
     ['colt', 'none'],
     ['-', 'none'],
@@ -44,6 +50,10 @@ describe('a typed name', () => {
     ['Dayflower (Asiatic)', 'asiatic dayflower'],
     ['Zierquitte, Scheinquitte', 'Zierquitte'],
     ['Zierquitte, Scheinquitte', 'scheinquitte'],
+    ['Zierquitte, Scheinquitte', 'Scheinquitte, Zierquitte'],
+    ['Comfrey, common', 'Common comfrey'],
+    ['Cowslip (Primula veris)', 'Primula veris'],
+    ['Viola odorata', 'V. odorata'],
   ])('`%s` is matched by `%s`', (stored, typed) => {
     expect(judge(stored, typed).kind).toBe('display');
   });
@@ -72,6 +82,9 @@ describe('a typed name', () => {
     ['Eastern redbud', 'Western redbud'],
     ['Fuchsia', 'Fushia'],
     ['Rue', 'Rye'],
+    ['Cowslip', 'Cowslip (Primula elatior)'],
+    ['Viola odorata', 'R. odorata'],
+    ['Acer palmatum Thunb. Bloodgood', 'Acer palmatum Thunb. Osakazuki'],
     ['西洋蒲公英', '東洋蒲公英'],
   ])('for `%s`, `%s` does not match', (stored, typed) => {
     expect(judge(stored, typed)).toEqual({ kind: 'none' });
@@ -81,8 +94,11 @@ describe('a typed name', () => {
     expect(judge('Red campion', typed)).toEqual({ kind: 'other', otherPlant: whiteCampion.plant });
   });
 
-  test('a name one letter off is not a slip when another plant in the deck has it', () => {
-    expect(judge('Potentilla erecta', 'Potentilla recta').kind).toBe('other');
+  test.each([
+    ['Potentilla erecta', 'Potentilla recta'],
+    ['Prunus cerasifera', 'Prunus cerasifera Pissardii'],
+  ])('for `%s`, `%s` is no slip and no author when another plant has that name', (stored, typed) => {
+    expect(judge(stored, typed).kind).toBe('other');
   });
 
   test('stays text in a message', () => {
@@ -105,6 +121,9 @@ test.each([
   ['Comfrey (leaf)', 'Comfrey', true],
   ['Comfrey (leaf)', 'Comfrey (flower)', true],
   ['comfrey', 'Common comfrey', true],
+  ['Comfrey leaf', 'Comfrey flower', true],
+  ['スミレ', 'タチツボスミレ', true],
+  ['Rose', 'Primrose', false],
   ['Common mallow', 'Common comfrey', false],
 ])('showing %s gives away %s: %s', (shown, hidden, expected) => {
   expect(givesAway(plantNamed(shown), plantNamed(hidden))).toBe(expected);

@@ -80,6 +80,12 @@ test.each(['Europe/Paris', 'America/Santiago', 'Asia/Kathmandu', 'Pacific/Auckla
   },
 );
 
+test('an answer dated 2099 does not count among the last 7 days', () => {
+  const { card, ...record } = makeRecord('Aster', { step: 0, history: '4070908800000,d,l,3;' });
+  const deck = buildDeck([{ ...record, card: { ...card, lastAnsweredAt: '2099-01-01T00:00:00.000Z' } }]);
+  expect(movesThisWeek(deck, START)).toEqual({ climbed: 0, slipped: 0 });
+});
+
 test('the most missed are up to 5 learning plants with 3 lapses or more, most first', () => {
   const learning = (lapses) => makeRecord(`Missed ${lapses}`, { step: 2, lapses });
   const lapsesListed = (records) => mostMissed(buildDeck(records)).map(({ card }) => card.lapses);

@@ -43,6 +43,17 @@ test('Undo crosses a pause, from within it and from the next round', async () =>
   expect([view().name, bar()]).toEqual(['Plant 19', { done: 19, size: 20 }]);
 });
 
+test('Undo for a plant deleted during the pause keeps the pause, and the next round is whole', async () => {
+  const { controls, actions, answerMany, state, bar } = await review(100);
+  await answerMany(20);
+  await actions.deletePlant('plant-19');
+  await controls.undo();
+  expect(state()).toMatchObject({ isPaused: true, error: { code: 'plantGone' } });
+  await controls.keepGoing();
+  await controls.answer('know');
+  expect(bar()).toEqual({ done: 1, size: 20 });
+});
+
 test('a pause sums up its round, and the end the whole sitting, counting each plant once', async () => {
   const { controls, answerMany, wait, summary } = await review(50);
   await answerMany(3, 'dontKnow');

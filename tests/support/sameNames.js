@@ -11,6 +11,8 @@ export const SAME_NAMES = [
   ['Daucus carota subsp. sativus', 'Daucus carota sativus'],
   ['Daucus carota sativus', 'Daucus carota L. subsp. sativus (Hoffm.) Arcang.'],
   ['Digitalis purpurea f. alba', 'Digitalis purpurea L. forma alba'],
+  ['Taraxacum', 'Taraxacum spp.'],
+  ['Rubus fruticosus', 'Rubus fruticosus agg.'],
   ['Abelia × grandiflora', 'Abelia xgrandiflora'],
   ['Abelia grandiflora', 'Abelia x grandiflora (André) Rehder'],
   ['Forsythia ×intermedia', 'Forsythia xintermedia'],

@@ -10,8 +10,8 @@ export function ChartBox({ height, label, maxLabelScale = 1.5, style, children: 
   const [width, setWidth] = useState(0);
   const scale = Math.min(useWindowDimensions().fontScale, maxLabelScale);
   const theme = {
-    background: colors.surface,
-    plotBackground: colors.surface,
+    background: 'transparent',
+    plotBackground: 'transparent',
     grid: colors.line,
     axis: colors.line,
     text: colors.text,

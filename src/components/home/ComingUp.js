@@ -22,7 +22,12 @@ export function ComingUp({ deck, now }) {
   return (
     <Section title={t('comingUp.title')}>
       {/* Seven labels fill a small phone as they are. */}
-      <ChartBox height={130} maxLabelScale={1} style={styles.chart} label={t('comingUp.chart', { days: spoken.join(', ') })}>
+      <ChartBox
+        height={130}
+        maxLabelScale={1}
+        style={styles.chart}
+        label={t('comingUp.chart', { days: spoken.join(', ') })}
+      >
         {(box) => (
           <BarChart
             {...box}
@@ -43,4 +48,6 @@ export function ComingUp({ deck, now }) {
 }
 
 // The chart keeps margins for an axis that is not shown.
-const styles = StyleSheet.create({ chart: { marginLeft: -space.xl, marginRight: -space.l, marginVertical: -space.m } });
+const styles = StyleSheet.create({
+  chart: { marginLeft: -space.xl, marginRight: -space.l, marginVertical: -space.m },
+});

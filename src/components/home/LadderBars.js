@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { TOP_STEP, WAIT_ON_STEP } from '../../domain/ladder';
 import { t } from '../../i18n';
 import { formatWait } from '../../i18n/time';
-import { colors } from '../../styles/theme';
+import { colors, row, space } from '../../styles/theme';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { LadderExplanation } from './LadderExplanation';
@@ -57,6 +58,12 @@ export function LadderBars({ stepCounts }) {
         aria-label={t('ladder.chart', { counts: counts.join(', ') })}
         onPress={() => setExplaining(true)}
       >
+        <View style={styles.title}>
+          <Text variant="small" color={colors.surface}>
+            {t('ladder.caption')}
+          </Text>
+          <Icon name="information-circle-outline" size={16} color={colors.surface} />
+        </View>
         <View style={styles.bars}>
           {stepCounts.map((plants, step) => (
             <Bar key={step} step={step} plants={plants} most={most} />
@@ -74,6 +81,7 @@ export function LadderBars({ stepCounts }) {
 }
 
 const styles = StyleSheet.create({
+  title: { ...row, gap: space.xs, paddingHorizontal: 2 },
   bars: { flexDirection: 'row', alignItems: 'flex-end' },
   step: { flex: 1 },
   count: { color: colors.surface, fontSize: 12, textAlign: 'center' },

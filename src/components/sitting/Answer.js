@@ -30,7 +30,11 @@ export function Answer({ record: { plant, card }, typed, deck }) {
     >
       {/* First, so that no name or note is long enough to push it out of sight. */}
       {verdict && <Verdict verdict={verdict} typed={typed} plant={plant} />}
-      <PlantFacts plant={plant} action={<Button variant="bare" label={t('detail.edit')} onPress={() => edit()} />} footer={!isUnsorted(card) && <LadderPlace card={card} />}>
+      <PlantFacts
+        plant={plant}
+        action={<Button variant="bare" label={t('detail.edit')} onPress={() => edit()} />}
+        footer={!isUnsorted(card) && <LadderPlace card={card} />}
+      >
         {isOftenMissed(card) && !plant.note && (
           <Button
             variant="outlined"

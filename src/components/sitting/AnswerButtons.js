@@ -6,7 +6,7 @@ import { ButtonRow } from '../ButtonRow';
 
 const VARIANTS = { dontKnow: 'red', know: 'green' };
 
-export function AnswerButtons({ card, onAnswer }) {
+export function AnswerButtons({ turn, card, onAnswer }) {
   return (
     <ButtonRow>
       {Object.entries(VARIANTS).map(([result, variant]) => (
@@ -15,6 +15,7 @@ export function AnswerButtons({ card, onAnswer }) {
           variant={variant}
           label={t(`result.${result}`)}
           hint={t('sitting.nextIn', { wait: formatWait(previewWait(card, result)) })}
+          subject={turn}
           onPress={() => onAnswer(result)}
         />
       ))}

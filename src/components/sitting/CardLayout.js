@@ -14,7 +14,9 @@ export function CardLayout({ picture, isRevealed, children }) {
   const isSideways = useIsSideways();
   const isTyping = useIsKeyboardOpen() && !isRevealed;
   const textScale = Math.max(1, useWindowDimensions().fontScale);
-  const below = isTyping ? styles.snug : [styles.shared, { flex: textScale, maxHeight: ROOM_FOR_ANSWER * textScale }];
+  const below = isTyping
+    ? styles.snug
+    : [styles.shared, { flex: textScale, maxHeight: ROOM_FOR_ANSWER * textScale }];
   return (
     <View style={[styles.card, isSideways && styles.sideBySide]}>
       <View style={[styles.half, isSideways ? styles.pictureBeside : styles.pictureAbove]}>{picture}</View>

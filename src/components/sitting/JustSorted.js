@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { findRecord } from '../../domain/deck';
-import { givesAway } from '../../domain/names/verdict';
+import { givesAway } from '../../domain/names/givesAway';
 import { t } from '../../i18n';
 import { colors, radius, row, space } from '../../styles/theme';
 import { StoredPicture, Thumbnail } from '../Picture';

@@ -12,7 +12,12 @@ export function Question({ turn, left, isOptional, onReveal, children }) {
   useAnnouncement(t('sitting.nextCard', { left }), turn);
   return (
     <>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={!isTyping && styles.yielding} contentContainerStyle={styles.question}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={!isTyping && styles.yielding}
+        contentContainerStyle={styles.question}
+      >
         {!isTyping && (
           <Text variant="title" level={2} style={styles.heading}>
             {t('sitting.question')}
@@ -24,7 +29,7 @@ export function Question({ turn, left, isOptional, onReveal, children }) {
         variant={isOptional ? 'outlined' : 'filled'}
         label={t('sitting.reveal')}
         onPress={onReveal}
-        key={turn}
+        subject={turn}
         style={styles.reveal}
       />
     </>

@@ -73,15 +73,16 @@ export function Sitting({ title, sitting, controls, answersAtOnce = false, under
             isRevealed={isRevealed}
             picture={<CardPictures shown={shown.plant} next={next?.plant} onSkip={controls.skip} />}
           >
-            {isRevealed ? (
-              <Answer record={shown} typed={typed} deck={deck} />
-            ) : (
+            {isRevealed && <Answer record={shown} typed={typed} deck={deck} />}
+            {/* These are alike for every card, so they are hidden and not built again. */}
+            <View style={isRevealed ? styles.hidden : styles.question}>
               <Question turn={turn} left={left} isOptional={answersAtOnce} onReveal={controls.reveal}>
                 {underQuestion}
               </Question>
-            )}
-            {/* New ones for each card, so that a press begun on one card never ends on the next. */}
-            {canAnswer && <AnswerButtons key={turn} card={shown.card} onAnswer={controls.answer} />}
+            </View>
+            <View style={!canAnswer && styles.hidden}>
+              <AnswerButtons turn={turn} card={shown.card} onAnswer={controls.answer} />
+            </View>
           </CardLayout>
         ) : (
           summary
@@ -93,6 +94,8 @@ export function Sitting({ title, sitting, controls, answersAtOnce = false, under
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
+  question: { flexGrow: 1, flexShrink: 1, gap: space.s },
   undo: { marginRight: -space.s },
   progress: { ...row, gap: space.m },
   underHeader: { paddingHorizontal: space.l, paddingBottom: space.m },

@@ -1,48 +1,38 @@
-export const RANK_WORDS = 'subsp|ssp|subspecies|nothosubsp|var|variety|subvar|convar|f|fo|forma|cv|agg';
+export const RANK_WORDS = 'subsp|ssp|subspecies|nothosubsp|var|variety|subvar|convar|f|fo|forma|cv';
 
-const RANK = new RegExp(`^(${RANK_WORDS})\\.?$`, 'i');
-const GENUS_AND_EPITHET = /^((?:[×x] ?)?[a-zë]{2,} (?:× ?|x )?([a-zë-]{3,})) ?([ (].*)$/i;
-const LOWER_CASE_EPITHET = /^[a-zë-]{3,}$/;
-const PARTICLE = /^(\d{4}\)?|&|ex|et|in|and|non|de|du|van|von|der|den|[dl]?['’]t?[A-Z].*|['’]t\)?)$/;
-const ABBREVIATION = /\.|^[a-z]$/i;
-const SAINT = /^ste?\./i;
+const SPECIES = /^((?:[×x] ?)?[a-zë]{2,} (?:× ?|x )?([a-zë-]{3,})) ?([ (].*)$/i;
+// A rank has an epithet after it. Any other "f." is an author's son.
+const LOWER_RANK = new RegExp(` (?!f\\. (?:and|non) )(?:${RANK_WORDS})\\.? [a-zë-]{3,}(?= |$)`, 'g');
 const CULTIVAR = / (?!['’]t )['"`‘’‚“„«‹ˋ].*$/;
+const JOINING_WORD = /^(&|ex|et|in|and|non|de|du|van|von|der|den|\(?['’]t|\d{4}\)?)$/;
 
-const isAbbreviation = (word) => ABBREVIATION.test(word) && !SAINT.test(word);
-const hasCapital = (word) => word !== word.toLowerCase();
+const isAbbreviation = (word) => /\.|^l$/i.test(word) && !/^ste?\./i.test(word);
+const hasCapital = (text) => text !== text.toLowerCase();
+
+function areAuthors(words, epithet) {
+  const [first] = words;
+  // Where the epithet has a capital, capitals tell nothing.
+  const startsLikeOne =
+    first.startsWith('(') || isAbbreviation(first) || (hasCapital(first) && !hasCapital(epithet));
+  const couldBeOne = (word) => hasCapital(word) || isAbbreviation(word) || JOINING_WORD.test(word);
+  return startsLikeOne && (words.some(hasCapital) ? words.every(couldBeOne) : words.some(isAbbreviation));
+}
 
 /**
- * A scientific name without its authors, or null when it has none. Only an abbreviation makes that `isCertain`:
- * a plain word with a capital may as well be a cultivar, or the end of a common name.
+ * A scientific name without its authors, or null when it has none. That `isCertain` only when they end in an
+ * abbreviation: a plain word with a capital may as well be a cultivar, or the end of a common name.
  */
 export function withoutAuthors(name) {
-  const [, species, epithet, tail] = GENUS_AND_EPITHET.exec(name.replace(/\s+/g, ' ')) ?? [];
+  const [, species, epithet, tail] = SPECIES.exec(name.replace(/\s+/g, ' ')) ?? [];
   if (!species) return null;
-  // Where the epithet has a capital, capitals tell nothing.
-  const capitalsTell = !hasCapital(epithet);
-  const startsAuthors = (word) =>
-    word.startsWith('(') || isAbbreviation(word) || (capitalsTell && hasCapital(word));
-  const words = tail.replace(CULTIVAR, '').split(' ').filter(Boolean);
-  const [kept, authors] = [[species], []];
-  let isInAuthors = false;
-
-  for (let index = 0; index < words.length; index += 1) {
-    const [word, following = ''] = words.slice(index);
-    // "f." is a rank before an epithet, and otherwise an author's son.
-    const isSon = /^f\.?$/i.test(word) && (!LOWER_CASE_EPITHET.test(following) || PARTICLE.test(following));
-    if (RANK.test(word) && !isSon) {
-      kept.push(word, following);
-      index += 1;
-      isInAuthors = false;
-    } else if (startsAuthors(word) || PARTICLE.test(word) || (isInAuthors && hasCapital(word))) {
-      authors.push(word);
-      isInAuthors = true;
-    } else if (!isInAuthors) kept.push(word);
-    // Typed all in lower case, the last author is one more plain word.
-    else if (!authors.some(hasCapital) && authors.some(isAbbreviation)) authors.push(word);
-    else return null;
-  }
-
-  if (authors.length === 0) return null;
-  return { name: kept.join(' ') + (CULTIVAR.exec(tail)?.[0] ?? ''), isCertain: authors.some(isAbbreviation) };
+  const [cultivar = ''] = CULTIVAR.exec(tail) ?? [];
+  const ranked = tail.replace(cultivar, '');
+  const words = ranked.replace(LOWER_RANK, '').split(' ').filter(Boolean);
+  // An epithet can also follow without its rank.
+  const epithets = /^[a-zë-]{4,}$/.test(words[0]) ? words.splice(0, 1) : [];
+  if (words.length === 0 || !areAuthors(words, epithet)) return null;
+  return {
+    name: [species, ...epithets].join(' ') + (ranked.match(LOWER_RANK) ?? []).join('') + cultivar,
+    isCertain: isAbbreviation(words.at(-1)),
+  };
 }

@@ -7,8 +7,9 @@ const AMPERSAND = /(\S)\s*[&＆+]\s*(?=\S)/g;
 const SAINT = /\b(st|ste|sainte|sankt)\b/g;
 // No word starts with x and a consonant, so that x is a hybrid sign.
 const HYBRID_SIGN = /(^| )x( |(?=[b-df-hj-np-tv-xz]))/g;
-const RANK = new RegExp(`( \\S+) (${RANK_WORDS})(?= |$)`, 'g');
+const RANK = new RegExp(`( \\S+) (?:${RANK_WORDS})(?= |$)| (?:sp|spp|agg)$`, 'g');
 const BRACKETS = /^(.+?) ?[([（【](.*?)[)\]）】](.*)$/;
+const BINOMIAL = /^[A-Z][a-z]+ [a-z×]/;
 const LIST_SEPARATOR = / ?[,;/、，；] ?/;
 
 /** The loose phrases for one name: as written, and with its signs and abbreviations in one form. */
@@ -28,30 +29,35 @@ export function spellingsOf(name) {
   return [...spellings];
 }
 
+/** Each name in a list, and for two of them the one name that an index turns round: "Comfrey, common". */
+function listedIn(text) {
+  const names = text.split(LIST_SEPARATOR);
+  if (names.length === 1) return [];
+  return names.length === 2 ? [...names, `${names[1]} ${names[0]}`] : names;
+}
+
+function partsOf(name) {
+  const [, before, inside, after] = BRACKETS.exec(name) ?? [];
+  if (!before) return listedIn(name);
+  const outside = before + after;
+  return [outside, BINOMIAL.test(inside) ? inside : `${inside} ${outside}`, ...listedIn(outside)];
+}
+
 /**
- * The ways to write a name. The `full` ones say all that it says. The `short` ones leave out something that
- * could tell two plants apart, such as brackets. `listed` are the names in a list of several.
+ * The ways to write a name. The `full` ones say all that it says, and its `parts` are the names within it.
+ * A `doubtful` one leaves out what is probably an author, but may be a cultivar.
  */
 export function formsOf(written) {
   const name = written.normalize().trim();
-  const [full, short] = [[name], []];
   const bare = withoutAuthors(name);
-  if (bare) (bare.isCertain ? full : short).push(bare.name);
-  const brackets = !bare?.isCertain && BRACKETS.exec(name);
-  if (brackets) {
-    const [, before, inside, after] = brackets;
-    full.push(`${inside} ${before}${after}`);
-    short.push(before + after);
-  }
-  const parts = (short.at(-1) ?? full.at(-1)).split(LIST_SEPARATOR);
-  return { full, short, listed: parts.length > 1 ? parts : [] };
+  if (bare?.isCertain) return { full: [name, bare.name], doubtful: [], parts: [] };
+  return { full: [name], doubtful: bare ? [bare.name] : [], parts: partsOf(name) };
 }
 
-/** The spellings of a name's `full` forms, of its `short` forms, and of `all` its forms. */
+/** The spellings of each kind of form that a name has, and `all` of them together. */
 export function readingsOf(name) {
-  const forms = formsOf(name);
-  const [full, short] = [forms.full.flatMap(spellingsOf), forms.short.flatMap(spellingsOf)];
-  return { full, short, all: full.concat(short, forms.listed.flatMap(spellingsOf)) };
+  const [full, doubtful, parts] = Object.values(formsOf(name)).map((forms) => forms.flatMap(spellingsOf));
+  return { full, doubtful, parts, all: full.concat(doubtful, parts) };
 }
 
 const readNames = new WeakMap();

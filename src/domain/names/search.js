@@ -25,8 +25,8 @@ export function prepareSearch(records) {
 }
 
 function createRanking(query, { vocabulary, wholeNames }) {
-  const { full, short } = readingsOf(query);
-  const phrases = full.concat(short).map((phrase) => ({ phrase, key: withoutSpaces(phrase) }));
+  const { full, doubtful } = readingsOf(query);
+  const phrases = full.concat(doubtful).map((phrase) => ({ phrase, key: withoutSpaces(phrase) }));
   const nearNames = oneSlipAway(phrases[0]?.key ?? '', wholeNames).map((key) => `\n${key}\n`);
   const words = (full.at(-1)?.split(' ') ?? []).map((word) => ({
     word,
