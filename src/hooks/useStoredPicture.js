@@ -1,17 +1,17 @@
-import { useCallback, useEffect, useState } from 'react';
-import { open } from '../services/pictureFiles';
+import { useEffect, useState } from 'react';
+import { holdPicture, uriIfHeld } from '../services/openPictures';
 
 /** Opens a stored picture: `uri` once it can be shown, `isMissing` when it is gone or `onError` was called. */
 export function useStoredPicture(imageUri) {
-  const [opened, setOpened] = useState(null);
+  const [opened, setOpened] = useState(() => uriIfHeld(imageUri) && { imageUri, uri: uriIfHeld(imageUri) });
 
   useEffect(() => {
     let isWanted = true;
-    const opening = open(imageUri).catch(() => null);
-    opening.then((picture) => isWanted && setOpened({ imageUri, uri: picture?.uri ?? null }));
+    const { opening, release } = holdPicture(imageUri);
+    opening.then((uri) => isWanted && setOpened({ imageUri, uri }));
     return () => {
       isWanted = false;
-      opening.then((picture) => picture?.close());
+      release();
     };
   }, [imageUri]);
 
@@ -19,6 +19,6 @@ export function useStoredPicture(imageUri) {
   return {
     uri: isCurrent ? opened.uri : null,
     isMissing: isCurrent && opened.uri === null,
-    onError: useCallback(() => setOpened({ imageUri, uri: null }), [imageUri]),
+    onError: () => setOpened({ imageUri, uri: null }),
   };
 }

@@ -98,6 +98,7 @@ test('under any answers, undos and waits, no card is early or lost, and order an
       );
     },
   );
+  // Shrinking a run this long takes many minutes.
   await fc.assert(property, { seed: 20270503, numRuns: 100, endOnFailure: true });
   expect(Math.min(seen.pauses, seen.missesAhead)).toBeGreaterThan(50);
 });

@@ -140,3 +140,18 @@ test('a screen reader is told each card, each answer and the end', async () => {
     '1 of 2 named at first try. All caught up, next question at 11:06',
   ]);
 });
+
+test('a second tap on the field does not bring up the keyboard, and a later one does', async () => {
+  await startReview();
+  const tapAt = (timestamp) => ({ nativeEvent: { timestamp, pageX: 200, pageY: 750 } });
+  await tap('Reveal');
+  await fireEvent.press(control('I know it'), tapAt(1000));
+  await wait();
+  const field = screen.getByLabelText('Type the name');
+  const blurredAt = [];
+  for (const time of [1200, 1600]) {
+    await fireEvent(field, 'pressIn', tapAt(time));
+    await fireEvent(field, 'focus', { target: { blur: () => blurredAt.push(time) } });
+  }
+  expect(blurredAt).toEqual([1200]);
+});

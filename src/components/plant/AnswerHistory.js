@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { HISTORY_SHOWN } from '../../config/limits';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { t } from '../../i18n';
 import { formatDate, formatTime } from '../../i18n/time';
 import { answersOf } from '../../domain/history';
@@ -8,8 +9,10 @@ import { Section } from '../Section';
 import { Text } from '../Text';
 
 export function AnswerHistory({ record }) {
+  // It is below the first screen, and should not hold up the picture.
+  const rows = useAfterFirstPaint() ? HISTORY_SHOWN : 0;
   const answers = answersOf(record);
-  const newestFirst = answers.slice(-HISTORY_SHOWN).reverse();
+  const newestFirst = answers.slice().reverse().slice(0, rows);
   return (
     <Section title={t('detail.history')}>
       {answers.length === 0 && <Text>{t('detail.noHistory')}</Text>}

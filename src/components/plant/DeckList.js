@@ -52,7 +52,11 @@ export function DeckList({ records, now }) {
         ListHeaderComponent={UnreadablePlants}
         ListEmptyComponent={<NothingListed isSearch={records.length > 0} />}
         keyExtractor={byPosition}
-        windowSize={5}
+        initialNumToRender={9}
+        maxToRenderPerBatch={3}
+        windowSize={3}
+        // Otherwise every render of the list renders each of its cells.
+        strictMode
         keyboardShouldPersistTaps="handled"
       />
     </>

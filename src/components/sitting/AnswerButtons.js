@@ -4,21 +4,18 @@ import { formatWait } from '../../i18n/time';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 
-const VARIANTS = { dontKnow: 'red', know: 'green' };
+function AnswerButton({ result, wait, onAnswer, ...props }) {
+  const label = t(`result.${result}`);
+  const hint = t('sitting.nextIn', { wait: formatWait(wait) });
+  return <Button label={label} hint={hint} onPress={() => onAnswer(result)} {...props} />;
+}
 
 export function AnswerButtons({ turn, card, onAnswer }) {
+  const answer = (result) => ({ result, wait: previewWait(card, result), subject: turn, onAnswer });
   return (
     <ButtonRow>
-      {Object.entries(VARIANTS).map(([result, variant]) => (
-        <Button
-          key={result}
-          variant={variant}
-          label={t(`result.${result}`)}
-          hint={t('sitting.nextIn', { wait: formatWait(previewWait(card, result)) })}
-          subject={turn}
-          onPress={() => onAnswer(result)}
-        />
-      ))}
+      <AnswerButton variant="red" {...answer('dontKnow')} />
+      <AnswerButton variant="green" {...answer('know')} />
     </ButtonRow>
   );
 }
