@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
@@ -13,7 +12,6 @@ import { Text } from '../components/Text';
 import { countDue } from '../domain/deck';
 import { useDeck } from '../hooks/useDeck';
 import { t } from '../i18n';
-import { holdPicture } from '../services/openPictures';
 import { store } from '../store';
 import { styles } from '../styles/HomeScreen.style';
 
@@ -23,10 +21,6 @@ export function HomeScreen({ navigation }) {
   const unreadable = useStore(store, (state) => state.unreadableIds.length);
   const [due, unsorted] = [countDue(deck, now), deck.unsorted.length];
   const open = (screen) => () => navigation.navigate(screen);
-
-  // So that Review opens with its first picture.
-  const firstPicture = deck.schedule[0]?.plant.imageUri;
-  useEffect(() => firstPicture && holdPicture(firstPicture).release, [firstPicture]);
 
   return (
     <Screen>

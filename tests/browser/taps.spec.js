@@ -5,11 +5,10 @@ import { aster, betony, centreOf, startReview, stepsOf } from './support/review'
 /** Gives the page's events these times, so that "160 ms later" holds however slow the computer is. */
 const stampEvents = (page, time) =>
   page.evaluate((timeStamp) => {
-    window.stamping?.abort();
-    window.stamping = new AbortController();
-    const stamp = (event) => Object.defineProperty(event, 'timeStamp', { value: timeStamp });
-    for (const type of timeStamp ? ['touchstart', 'mousedown', 'click'] : [])
-      addEventListener(type, stamp, { capture: true, signal: window.stamping.signal });
+    Object.defineProperty(UIEvent.prototype, 'timeStamp', {
+      configurable: true,
+      get: () => timeStamp ?? performance.now(),
+    });
   }, time);
 
 let eventTime = 1e9;

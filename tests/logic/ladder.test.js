@@ -1,7 +1,7 @@
 import { buildDeck, nextDueAt } from '../../src/domain/deck';
 import { answerCard, newCard } from '../../src/domain/ladder';
 import { peekQueue, REVIEW_QUEUE, SORT_QUEUE } from '../../src/domain/queue';
-import { achievementRate, summariseDeck } from '../../src/domain/rate';
+import { achievementRate } from '../../src/domain/rate';
 import { DAY, HOUR, makeRecord, minutesAfter, START } from '../support/records';
 
 const iso = (minutes) => minutesAfter(minutes).toISOString();
@@ -43,14 +43,13 @@ describe('the rate', () => {
     expect(achievementRate(deckOf(fresh, due), START)).toBe(rate);
   });
 
-  test('leaves unsorted plants out and counts each state', () => {
+  test('leaves unsorted plants out', () => {
     const deck = buildDeck([
       makeRecord('a'),
       makeRecord('b', { step: 10, dueIn: DAY }),
       makeRecord('c', { step: 4 }),
     ]);
-    const counts = { sorted: 2, due: 1, remembered: 1, known: 1, learning: 1, unsorted: 1 };
-    expect(summariseDeck(deck, START)).toEqual({ ...counts, rate: 50, nextDue: minutesAfter(DAY) });
+    expect(achievementRate(deck, START)).toBe(50);
   });
 });
 
@@ -63,6 +62,7 @@ describe('the queues', () => {
     makeRecord('oldest', { step: 10, dueIn: -9 }),
     makeRecord('new'),
   ]);
+  const peek = (queue, skippedIds) => peekQueue({ queue, deck, now: START, answers: [], skippedIds });
 
   test('order cards by due time, then age, then id', () => {
     expect(deck.schedule.map(({ plant }) => plant.id)).toEqual([
@@ -76,7 +76,7 @@ describe('the queues', () => {
   });
 
   test('pass over skipped plants, and count only those that are waiting', () => {
-    const { front, ...counts } = peekQueue(REVIEW_QUEUE, deck, START, ['oldest', 'later', 'deleted']);
+    const { front, ...counts } = peek(REVIEW_QUEUE, ['oldest', 'later', 'deleted']);
     expect([front[0].plant.id, front[1].plant.id, counts]).toEqual([
       'tie-older',
       'tie-a',
@@ -85,6 +85,6 @@ describe('the queues', () => {
   });
 
   test('offer only unsorted plants for sorting', () => {
-    expect(peekQueue(SORT_QUEUE, deck, START, []).front).toMatchObject([{ plant: { id: 'new' } }]);
+    expect(peek(SORT_QUEUE, []).front).toMatchObject([{ plant: { id: 'new' } }]);
   });
 });

@@ -1,6 +1,8 @@
 import { createPictureDraft } from '../../src/store/pictureDraft';
 import { deferred, settle } from './support/memoryDevice';
 
+jest.mock('../../src/services/log');
+
 const PHOTO = { imageUrl: 'https://photos.test/1.jpg', credit: 'CC0' };
 
 function emptyDraft() {

@@ -7,6 +7,8 @@ import { syncReminder } from '../../src/store/reminderSync';
 import { DAY, HOUR, makeRecord, minutesAfter, START } from '../support/records';
 import { deferred, settle, startWith } from './support/memoryDevice';
 
+jest.mock('../../src/services/log');
+
 // Times without an offset are Paris time.
 const timeZone = 'Europe/Paris';
 const ON = { ...DEFAULT_SETTINGS, remindersOn: true, timeZone };

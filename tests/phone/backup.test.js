@@ -18,8 +18,6 @@ import { fillDisk, freeDisk } from './support/fakeDisk';
 import { offerDocument } from './support/fakeDocuments';
 import { phone } from './support/phone';
 
-jest.spyOn(console, 'warn').mockImplementation(() => {});
-
 const daisy = makeRecord('Daisy', { step: 2 });
 const FIRST_EXPORT = readFileSync('tests/fixtures/export-1.json', 'utf8');
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();

@@ -7,8 +7,6 @@ import { control, filesUnder, install, launch, storedRecords, tap, wait } from '
 import { fillDisk, freeDisk } from './support/fakeDisk';
 import { phone } from './support/phone';
 
-jest.spyOn(console, 'warn').mockImplementation(() => {});
-
 const daisy = makeRecord('Daisy', { step: 2 });
 // Long enough for iOS to give it a file of its own.
 const longDaisy = makeRecord('Daisy', { step: 2, note: 'n'.repeat(500), history: '1,k,l,3;'.repeat(30) });

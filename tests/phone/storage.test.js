@@ -9,8 +9,6 @@ import { makeRecord } from '../support/records';
 import { control, filesUnder, install, launch, quit, storedRecords, tap, tapText, wait } from './support/app';
 import { phone } from './support/phone';
 
-jest.spyOn(console, 'warn').mockImplementation(() => {});
-
 const daisy = makeRecord('Daisy', { step: 2 });
 const manyPlants = (count, options) =>
   Array.from({ length: count }, (_, index) => makeRecord(`p${index}`, options));

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { useStore } from 'zustand';
 import { prepareSearch, searchRecords } from '../../domain/names/search';
 import { t } from '../../i18n';
@@ -12,6 +12,11 @@ import { DeckRow } from './DeckRow';
 
 // A search then refills the rows that are there, which is cheaper than making new ones.
 const byPosition = (_record, index) => String(index);
+
+// In a browser a covered screen measures 0, and a list that was just scrolling would come back blank.
+const rereadPosition = Platform.select({
+  web: ({ nativeEvent }) => nativeEvent.target.dispatchEvent(new Event('scroll')),
+});
 
 function NothingListed({ isSearch }) {
   const hasUnreadable = useStore(store, (state) => state.unreadableIds.length > 0);
@@ -51,6 +56,7 @@ export function DeckList({ records, now }) {
         renderItem={({ item }) => <DeckRow record={item} matchedName={matchedName(item.plant)} now={now} />}
         ListHeaderComponent={UnreadablePlants}
         ListEmptyComponent={<NothingListed isSearch={records.length > 0} />}
+        onLayout={rereadPosition}
         keyExtractor={byPosition}
         initialNumToRender={9}
         maxToRenderPerBatch={3}

@@ -49,6 +49,6 @@ export function Answer({ record: { plant, card }, typed, deck }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexBasis: 120 },
+  scroller: { flexBasis: 96 },
   answer: { gap: space.s },
 });

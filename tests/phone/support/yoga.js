@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import {
   Align,
+  Display,
   Edge,
   Errata,
   FlexDirection,
@@ -16,6 +17,7 @@ import {
 const capitalised = (name) => name.replace(/(^|-)(\w)/g, (_match, _dash, letter) => letter.toUpperCase());
 const NUMBERS = /^(flex|flexGrow|flexShrink|flexBasis|aspectRatio|width|height|(min|max)(Width|Height))$/;
 const ENUMS = {
+  display: Display,
   flexDirection: FlexDirection,
   flexWrap: Wrap,
   justifyContent: Justify,
