@@ -81,6 +81,7 @@ describe('a typed name', () => {
     ['Red campion', 'Sea campion'],
     ['Eastern redbud', 'Western redbud'],
     ['Fuchsia', 'Fushia'],
+    ['Great Blue Lobelia', 'great blue'],
     ['Rue', 'Rye'],
     ['Cowslip', 'Cowslip (Primula elatior)'],
     ['Viola odorata', 'R. odorata'],

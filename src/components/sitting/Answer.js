@@ -25,7 +25,6 @@ export function Answer({ record: { plant, card }, typed, deck }) {
       persistentScrollbar
       role="region"
       aria-label={t('sitting.answerPanel')}
-      style={styles.scroller}
       contentContainerStyle={styles.answer}
     >
       {/* First, so that no name or note is long enough to push it out of sight. */}
@@ -49,6 +48,5 @@ export function Answer({ record: { plant, card }, typed, deck }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexBasis: 96 },
   answer: { gap: space.s },
 });

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useIsSideways } from '../../hooks/useIsSideways';
 import { colors, radius, space } from '../../styles/theme';
@@ -10,13 +10,10 @@ const ROOM_FOR_ANSWER = 340;
  * The picture over the panel, or beside it. The room is shared out whatever the panel holds, so the picture
  * stands still from question to answer. Only the keyboard makes the panel give up what it does not need.
  */
-export function CardLayout({ picture, isRevealed, children }) {
+export function CardLayout({ picture, isRevealed, textScale, children }) {
   const isSideways = useIsSideways();
   const isTyping = useIsKeyboardOpen() && !isRevealed;
-  const textScale = Math.max(1, useWindowDimensions().fontScale);
-  const below = isTyping
-    ? styles.snug
-    : [styles.shared, { flex: textScale, maxHeight: ROOM_FOR_ANSWER * textScale }];
+  const below = isTyping ? styles.snug : { flex: textScale, maxHeight: ROOM_FOR_ANSWER * textScale };
   return (
     <View style={[styles.card, isSideways && styles.sideBySide]}>
       <View style={[styles.half, isSideways ? styles.pictureBeside : styles.pictureAbove]}>{picture}</View>
@@ -31,7 +28,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, gap: space.s },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
-  shared: { minHeight: Platform.select({ web: 'min-content' }) },
   snug: { flexShrink: 1 },
   pictureAbove: { marginHorizontal: space.l },
   pictureBeside: { marginLeft: space.l, marginBottom: space.m },

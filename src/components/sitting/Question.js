@@ -12,12 +12,7 @@ export function Question({ turn, left, isOptional, onReveal, children }) {
   useAnnouncement(t('sitting.nextCard', { left }), turn);
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        style={!isTyping && styles.yielding}
-        contentContainerStyle={styles.question}
-      >
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.question}>
         {!isTyping && (
           <Text variant="title" level={2} style={styles.heading}>
             {t('sitting.question')}
@@ -37,7 +32,6 @@ export function Question({ turn, left, isOptional, onReveal, children }) {
 }
 
 const styles = StyleSheet.create({
-  yielding: { flexBasis: 0 },
   question: { flexGrow: 1, justifyContent: 'space-between', gap: space.s },
   heading: { textAlign: 'center' },
   reveal: { minHeight: 56 },

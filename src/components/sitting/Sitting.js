@@ -2,6 +2,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { roundProgress } from '../../domain/sitting';
 import { useIsSideways } from '../../hooks/useIsSideways';
 import { useShortcuts } from '../../hooks/useShortcuts';
+import { useTextScale } from '../../hooks/useTextScale';
 import { t } from '../../i18n';
 import { colors, row, space } from '../../styles/theme';
 import { Button } from '../Button';
@@ -17,11 +18,12 @@ import { Question } from './Question';
 
 // A phone is told through useAnnouncement, and would say everything twice.
 const LIVE_IN_BROWSER = Platform.select({ web: 'polite' });
+const LABEL_HEIGHT = 18;
 
-function Progress({ done, size, left, style }) {
+function Progress({ done, size, left, onLayout, style }) {
   if (size === 0) return null;
   return (
-    <View style={[styles.progress, style]}>
+    <View onLayout={onLayout} style={[styles.progress, style]}>
       <ProgressBar label={t('sitting.progress')} value={done} max={size} style={styles.fill} />
       <Text variant="label" color={colors.orangeText}>
         {t('sitting.left', { left })}
@@ -40,6 +42,7 @@ export function Sitting({ title, sitting, controls, answersAtOnce = false, under
   const canAnswer = isRevealed || answersAtOnce;
   const canUndo = sitting.answers.length > 0;
   const isSideways = useIsSideways();
+  const [textScale, measureLabel] = useTextScale(LABEL_HEIGHT);
 
   useShortcuts({
     ' ': isPaused ? controls.keepGoing : controls.reveal,
@@ -49,7 +52,13 @@ export function Sitting({ title, sitting, controls, answersAtOnce = false, under
   });
 
   const progress = (
-    <Progress done={done} size={size} left={left} style={isSideways ? styles.inHeader : styles.underHeader} />
+    <Progress
+      done={done}
+      size={size}
+      left={left}
+      onLayout={measureLabel}
+      style={isSideways ? styles.inHeader : styles.underHeader}
+    />
   );
   return (
     <Screen isWide={isSideways}>
@@ -71,6 +80,7 @@ export function Sitting({ title, sitting, controls, answersAtOnce = false, under
         {shown ? (
           <CardLayout
             isRevealed={isRevealed}
+            textScale={textScale}
             picture={<CardPictures shown={shown.plant} next={next?.plant} onSkip={controls.skip} />}
           >
             {isRevealed && <Answer record={shown} typed={typed} deck={deck} />}
@@ -98,7 +108,7 @@ const styles = StyleSheet.create({
   question: { flexGrow: 1, flexShrink: 1, gap: space.s },
   undo: { marginRight: -space.s },
   progress: { ...row, gap: space.m },
-  underHeader: { paddingHorizontal: space.l, paddingBottom: space.m },
+  underHeader: { marginHorizontal: space.l, marginBottom: space.m },
   inHeader: { flex: 20, paddingHorizontal: space.s },
   error: { marginHorizontal: space.l, marginBottom: space.s },
 });
