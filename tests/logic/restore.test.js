@@ -140,3 +140,38 @@ test('a delete during a restore does not wait for it, and is not undone by it', 
   await actions.restoreDeck(pickedFile(text, 50), deleteOnceBegun);
   expect([await rowsAtDelete, deck().records]).toEqual([1, manyPlants(40)]);
 });
+
+test('a damaged plant keeps a photo that is newer than the export', async () => {
+  const app = await startWith([poppy]);
+  const text = await exportedText(app);
+  await app.actions.editPlant('poppy', formFor('Poppy'));
+  await settle();
+  app.device.rows.set(plantKey('poppy'), '{"ver');
+  app.device.spares.clear();
+  expect(await restore(await startApp(app.device), text)).toEqual({ ...NOTHING, added: 1 });
+  const [{ plant }] = (await startApp(app.device)).deck().records;
+  expect([...app.device.files]).toEqual([[plant.imageUri, 'photo of Poppy']]);
+});
+
+test('a picture that is no JPEG gives way to one that is, and never the other way', async () => {
+  const [sound, broken] = [await startWith([daisy]), await startWith([daisy])];
+  const jpeg = '\xff\xd8\xff daisy';
+  sound.device.files.set(daisy.plant.imageUri, jpeg);
+  await restore(sound, await exportedText(broken));
+  await restore(broken, await exportedText(sound));
+  expect([...sound.device.files.values(), ...broken.device.files.values()]).toEqual([jpeg, jpeg]);
+});
+
+test('erasing during a restore stops it, and the deck stays empty', async () => {
+  const text = await exportHolding(manyPlants(40));
+  const app = await startWith([]);
+  const { writeBase64 } = app.device.pictures;
+  let erasing;
+  app.device.pictures.writeBase64 = (...args) => {
+    if (app.device.files.size === 10) erasing ??= app.actions.eraseAll();
+    return writeBase64(...args);
+  };
+  expect(await restore(app, text)).toMatchObject({ added: 0, error: { code: 'erasedMeanwhile' } });
+  await settle();
+  expect([app.device.rows.size, app.device.files.size, app.device.spares.size]).toEqual([0, 0, 0]);
+});

@@ -250,3 +250,10 @@ describe('after a crash that loses the last writes to storage', () => {
     expect(device.files.has(daisy.plant.imageUri)).toBe(true);
   });
 });
+
+test('a database that empties itself before there are spares does not take the pictures with it', async () => {
+  const device = deviceHolding([makeRecord('Aster'), makeRecord('Betony')]);
+  device.rows.clear();
+  await (await startApp(device)).actions.tidyPictures();
+  expect(device.files.size).toBe(2);
+});

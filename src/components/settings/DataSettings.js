@@ -15,11 +15,12 @@ export function DataSettings({ onErased }) {
   return (
     <Section title={t('settings.data')}>
       <Text variant="small">{t('settings.exportHelp')}</Text>
-      <Button icon="share-outline" label={t('export.title')} disabled={isBusy} onPress={startExport} />
+      {/* Over its button, which may be the last thing on the screen. */}
       <BackupStatus job="export" />
+      <Button icon="share-outline" label={t('export.title')} disabled={isBusy} onPress={startExport} />
       <Text variant="small">{t('settings.restoreHelp')}</Text>
-      <RestoreButton variant="outlined" />
       <BackupStatus job="restore" />
+      <RestoreButton variant="outlined" />
       <Button
         variant="redOutlined"
         label={t('settings.erase')}

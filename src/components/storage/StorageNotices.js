@@ -21,6 +21,7 @@ export function StorageNotices() {
         </Notice>
       )}
       {unreadable > 0 && <Notice text={t('storage.unreadable', { count: unreadable })} />}
+      <BackupStatus job="export" />
       <BackupStatus job="restore" />
     </>
   );

@@ -1,8 +1,9 @@
 import { MAX_PLANTS } from '../../config/limits';
-import { asAppError } from '../../domain/AppError';
+import { AppError, asAppError } from '../../domain/AppError';
 import { findRecord } from '../../domain/deck';
 import { logError } from '../../services/log';
 import { plantIdOfKey, plantKey, SETTINGS_KEY, storableText } from '../format';
+import { readDeckKeys } from '../storage/readEverything';
 import { tooManyPlants } from './exportContents';
 import { readExport } from './readExport';
 import { restorePlant } from './restorePlant';
@@ -38,6 +39,7 @@ export async function restoreDeck(context, file, onProgress) {
   const waitingByPicture = new Map();
   const unseenKeys = [];
   let idsAtStart;
+  let lastAddedKey;
 
   async function begin(contents) {
     for (const record of contents.records) {
@@ -52,7 +54,8 @@ export async function restoreDeck(context, file, onProgress) {
     idsAtStart = new Set(storedIds);
     for (const id of store.getState().unreadableIds) idsAtStart.delete(id);
     // Before any plant, since a second run would no longer find the deck empty.
-    if (storedIds.length === 0) await inTurn(() => takeQuietHours(context, contents.settings));
+    if (storedIds.length + store.getState().deck.records.length === 0)
+      await inTurn(() => takeQuietHours(context, contents.settings));
   }
 
   async function showAdded() {
@@ -64,14 +67,24 @@ export async function restoreDeck(context, file, onProgress) {
     });
   }
 
+  // Another tab can erase while this one restores.
+  async function stopIfErased() {
+    if (!lastAddedKey || (await storage.getItem(lastAddedKey)) || (await readDeckKeys(storage)).length > 0)
+      return;
+    for (const name of Object.keys(outcome)) outcome[name] = 0;
+    throw new AppError('erasedMeanwhile');
+  }
+
   async function land(imageUri, picture) {
     const record = waitingByPicture.get(imageUri);
     if (!waitingByPicture.delete(imageUri)) return;
     const { id } = record.plant;
     const base64 = isBase64(picture) ? picture : null;
-    const counts = await inTurn(() =>
-      restorePlant(context, record, base64, { wasInDeck: idsAtStart.has(id) }),
-    );
+    const counts = await inTurn(async () => {
+      await stopIfErased();
+      return restorePlant(context, record, base64, { wasInDeck: idsAtStart.has(id) });
+    });
+    if (counts.includes('added')) lastAddedKey = plantKey(id);
     for (const name of counts) outcome[name] += 1;
     // A plant that is there but not shown was stored by a write that reported failure.
     if (counts.includes('added') || !findRecord(store.getState().deck, id)) unseenKeys.push(plantKey(id));
