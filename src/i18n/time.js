@@ -23,8 +23,6 @@ function deviceCalendar() {
 export const deviceTimeZone = () => deviceCalendar().timeZone;
 const deviceHourCycle = () => ({ true: 'h23', false: 'h12' })[deviceCalendar().uses24hourClock];
 
-const onWallClock = (...moments) => moments.map((moment) => toZonedTime(moment, deviceTimeZone()));
-
 // Making a formatter is slow on a phone, so each is kept.
 const formatters = new Map();
 
@@ -40,30 +38,28 @@ export const formatTime = (moment) =>
 export const formatDate = (moment) => format(moment, { day: 'numeric', month: 'short', year: 'numeric' });
 export const formatWeekday = (moment, weekday) => format(moment, { weekday });
 
-/**
- * A due time as it is shown, and its number of `daysAhead` on the calendar. It is rounded up, so that the card
- * is due once the clock reads that minute.
- */
-function asShown(dueAt, now) {
-  const moment = Math.ceil(new Date(dueAt) / MINUTE_MS) * MINUTE_MS;
-  const days = onWallClock(moment, now);
-  return { moment, daysAhead: differenceInCalendarDays(...days), isThisYear: isSameYear(...days) };
-}
+// Up, so that the card is due once the clock reads the minute shown.
+const roundedUp = (dueAt) => Math.ceil(new Date(dueAt) / MINUTE_MS) * MINUTE_MS;
 
 /** What follows "at": "14:05", "14:05 tomorrow" or "14:05 on 6 Apr". */
 export function formatDueMoment(dueAt, now) {
-  const { moment, daysAhead, isThisYear } = asShown(dueAt, now);
+  const moment = roundedUp(dueAt);
   const time = formatTime(moment);
+  const [dueDay, today] = [moment, now].map((each) => toZonedTime(each, deviceTimeZone()));
+  const daysAhead = differenceInCalendarDays(dueDay, today);
   if (daysAhead === 0) return time;
   if (daysAhead === 1) return t('time.tomorrow', { time });
-  const date = isThisYear ? format(moment, { day: 'numeric', month: 'short' }) : formatDate(moment);
+  const date = isSameYear(dueDay, today)
+    ? format(moment, { day: 'numeric', month: 'short' })
+    : formatDate(moment);
   return t('time.onDate', { time, date });
 }
 
 /** What follows "Due": "today, 14:05" or "6 Apr 2027". */
 export function formatDueDay(dueAt, now) {
-  const { moment, daysAhead } = asShown(dueAt, now);
-  return daysAhead === 0 ? t('time.today', { time: formatTime(moment) }) : formatDate(moment);
+  const moment = roundedUp(dueAt);
+  const date = formatDate(moment);
+  return date === formatDate(now) ? t('time.today', { time: formatTime(moment) }) : date;
 }
 
 /** A wait on the ladder, in the ladder's own units: "5 minutes", "24 hours", "4 days". */
