@@ -12,9 +12,10 @@ export function createUpkeepActions(context) {
 
     /** Removes pictures that a save or delete left behind when it was cut off. */
     async tidyPictures() {
-      const inUse = new Set(store.getState().deck.records.map(({ plant }) => plant.imageUri));
+      const { deck, unreadableIds } = store.getState();
+      const inUse = new Set(deck.records.map(({ plant }) => plant.imageUri));
       // An empty database may have emptied itself, and the pictures would then be all that is left.
-      if (inUse.size === 0) return;
+      if (inUse.size + unreadableIds.length === 0) return;
       for (const imageUri of await pictures.list()) {
         if (!inUse.has(imageUri) && plantIdOfPicture(imageUri))
           await inTurn(() => dropPictureIfUnused(context, imageUri));
