@@ -10,22 +10,35 @@ const FUZZY_CANDIDATES = 40;
 const mayBeMistyped = (word) =>
   word.length >= SHORTEST_WORD && word.length <= LONGEST_WORD && !/\d/.test(word);
 
-/** The words of `vocabulary` that are one slip away, unless it holds `word` itself. */
-export function oneSlipAway(word, vocabulary) {
-  if (!mayBeMistyped(word) || vocabulary.includes(word)) return [];
+/** A vocabulary: `all` its words, and the same words by their first and by their last letter. */
+export function vocabularyOf(words) {
+  const [all, byFirst, byLast] = [[...new Set(words)], {}, {}];
+  for (const word of all) {
+    (byFirst[word[0]] ??= []).push(word);
+    (byLast[word.at(-1)] ??= []).push(word);
+  }
+  return { all, byFirst, byLast };
+}
+
+/** The words of a vocabulary that are one slip away, unless it holds `word` itself. */
+export function oneSlipAway(word, { byFirst, byLast }) {
+  const [startingAlike, endingAlike] = [byFirst[word[0]] ?? [], byLast[word.at(-1)] ?? []];
+  if (!mayBeMistyped(word) || startingAlike.includes(word)) return [];
   // One slip leaves either half of a word whole, which is much cheaper to check.
   const middle = Math.floor(word.length / 2);
   const [head, tail] = [word.slice(0, middle), word.slice(middle + 1)];
-  return vocabulary.filter(
-    (other) => (other.startsWith(head) || other.endsWith(tail)) && isWithinSlips(word, other, 1),
-  );
+  const halfAlike = new Set([
+    ...startingAlike.filter((other) => other.startsWith(head)),
+    ...endingAlike.filter((other) => other.endsWith(tail)),
+  ]);
+  return [...halfAlike].filter((other) => isWithinSlips(word, other, 1));
 }
 
 // Fuse is too slow for a whole deck on a phone, so it ranks only the words that share the most letter pairs.
 function closestByFuse(word, vocabulary) {
   const pairs = Array.from({ length: word.length - 1 }, (_, start) => word.slice(start, start + 2));
   const byPairsShared = Array.from({ length: pairs.length + 2 }, () => []);
-  for (const other of vocabulary) {
+  for (const other of vocabulary.all) {
     let shared = other.startsWith(pairs[0]) ? 1 : 0;
     for (const pair of pairs) if (other.includes(pair)) shared += 1;
     if (shared > 0) byPairsShared[shared].push(other);
@@ -42,6 +55,6 @@ function closestByFuse(word, vocabulary) {
 export function nearWords(word, vocabulary) {
   if (!mayBeMistyped(word)) return [];
   const near = oneSlipAway(word, vocabulary);
-  const isFound = near.length > 0 || vocabulary.some((other) => other.includes(word));
+  const isFound = near.length > 0 || vocabulary.all.some((other) => other.includes(word));
   return isFound ? near : closestByFuse(word, vocabulary);
 }

@@ -1,5 +1,5 @@
 import { foldText, withoutSpaces } from './fold';
-import { nearWords, oneSlipAway } from './nearWords';
+import { nearWords, oneSlipAway, vocabularyOf } from './nearWords';
 import { namesOf, readingsOf } from './readings';
 
 const [WHOLE_NAME, WHOLE_WORDS, START_OF_WORD, INSIDE, SCATTERED, NEAR_NAME, NEAR_WORDS, NO_MATCH] =
@@ -17,8 +17,8 @@ const indexes = new WeakMap();
 export function prepareSearch(records) {
   if (!indexes.has(records)) {
     const texts = records.map(({ plant }) => textOf(namesOf(plant)));
-    const vocabulary = [...new Set(texts.flatMap(({ spaced }) => spaced.split(' ')))];
-    const wholeNames = texts.flatMap(({ tight }) => tight.trim().split('\n'));
+    const vocabulary = vocabularyOf(texts.flatMap(({ spaced }) => spaced.split(' ')));
+    const wholeNames = vocabularyOf(texts.flatMap(({ tight }) => tight.trim().split('\n')));
     indexes.set(records, { texts, vocabulary, wholeNames });
   }
   return indexes.get(records);
