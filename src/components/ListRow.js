@@ -5,17 +5,18 @@ import { Thumbnail } from './Picture';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A button made of a thumbnail, a name and whatever goes under the name. */
+/** A thumbnail, a name and whatever goes under the name. It is a button when it has `onPress`. */
 export function ListRow({ thumbnail, thumbnailSize, name, hasChevron, onPress, style, children }) {
+  const Row = onPress ? Touchable : View;
   return (
-    <Touchable onPress={onPress} style={[styles.row, style]}>
+    <Row onPress={onPress} style={[styles.row, style]}>
       <Thumbnail size={thumbnailSize}>{thumbnail}</Thumbnail>
       <View style={styles.words}>
         <Text variant="strong">{name}</Text>
         {children}
       </View>
       {hasChevron && <Icon name="chevron-forward" color={colors.violet} />}
-    </Touchable>
+    </Row>
   );
 }
 

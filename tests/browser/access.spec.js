@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { plantKey } from '../../src/store/format';
 import { DAY, makeBacklog, makeRecord } from '../support/records';
 import { expect, test } from './support/app';
 import { answerByKeys } from './support/review';
@@ -61,6 +62,9 @@ async function tour(app, check) {
   await app.row('Sweet violet').click();
   await app.field('Display name').fill('');
   await visit(['Save'], 'Plant editor', ['Save']);
+  await app.page.evaluate((key) => localStorage.setItem(key, '{"ver'), plantKey('damaged'));
+  await app.open();
+  await visit(['Deck'], 'Deck with an unreadable plant', ['Add plant']);
 }
 
 test('axe-core finds no violation on any screen', async ({ app, page }) => {

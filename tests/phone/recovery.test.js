@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { actions } from '../../src/store';
 import { plantKey } from '../../src/store/format';
 import { makeRecord } from '../support/records';
-import { control, filesUnder, install, launch, storedRecords, tap, wait } from './support/app';
+import { control, filesUnder, install, launch, storedRecords, tap, tapText, wait } from './support/app';
 import { fillDisk, freeDisk } from './support/fakeDisk';
 import { phone } from './support/phone';
 
@@ -56,6 +56,16 @@ test('a row that cannot be read is listed in Deck, and is deleted after a questi
   await tap('Delete', 'Delete');
   expect([screen.queryByText('Unreadable plant'), filesUnder(Paths.document).length]).toEqual([null, 1]);
   expectKept(daisy);
+});
+
+test('a tap on an unreadable plant, beside its Delete, does nothing', async () => {
+  install([daisy]);
+  phone.rows.set(plantKey('poppy'), '{"ver');
+  await launch();
+  await tap('Deck');
+  await tapText('Unreadable plant');
+  expect(screen.queryByRole('button', { name: /Unreadable plant/ })).toBeNull();
+  expect(control('Delete')).toBeEnabled();
 });
 
 test.each([
