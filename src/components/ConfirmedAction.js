@@ -24,7 +24,7 @@ function Question({ action, name, perform, onClose }) {
   );
 }
 
-/** A button for `action` ('reset' or 'delete') that asks first, and keeps its question open if `perform` fails. */
+/** A button for `action`, such as 'delete', that asks first, and keeps its question open if `perform` fails. */
 export function ConfirmedAction({ action, name, perform, ...buttonProps }) {
   const [isAsking, setAsking] = useState(false);
   return (

@@ -10,7 +10,7 @@ import { createPlantActions } from './actions/plantActions';
 import { createSettingsActions } from './actions/settingsActions';
 import { createUpkeepActions } from './actions/upkeepActions';
 import { isDeckKey } from './format';
-import { emptyData, readEverything } from './storage/readEverything';
+import { emptyData } from './storage/readEverything';
 import { createRecords } from './storage/records';
 import { recover } from './storage/recovery';
 import { createSpares } from './storage/spares';
@@ -44,15 +44,9 @@ export function createAppStore(outside) {
   const inTurn = (task) => oneAtATime.runExclusive(() => asOnlyWriter(task, spares.settled));
   const context = { ...outside, store, records, spares, inTurn };
 
-  async function readIntoStore() {
-    const { looksWhole, ...data } = await readEverything(storage);
-    store.setState(data);
-    return looksWhole;
-  }
-
   async function load() {
     try {
-      const looksWhole = await oneAtATime.runExclusive(readIntoStore);
+      const looksWhole = await oneAtATime.runExclusive(records.reload);
       // A deck that looks whole is checked against its spares once it is on screen.
       if (!looksWhole) await recover(context).catch((error) => logError('recovering the deck', error));
       store.setState({ status: 'ready' });

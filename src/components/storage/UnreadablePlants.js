@@ -3,42 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { usePicturesByPlant } from '../../hooks/usePicturesByPlant';
-import { useTask } from '../../hooks/useTask';
 import { t } from '../../i18n';
 import { actions, store } from '../../store';
 import { space } from '../../styles/theme';
 import { Button } from '../Button';
-import { Dialog } from '../Dialog';
+import { ConfirmedAction } from '../ConfirmedAction';
 import { ListRow } from '../ListRow';
-import { ErrorNotice, Notice } from '../Notice';
+import { Notice } from '../Notice';
 import { Leaf, StoredPicture } from '../Picture';
 
 // A list's header is drawn whole, and a whole deck can be unreadable.
 const ROWS_AT_A_TIME = 10;
 
-function DeleteDialog({ plantId, onClose }) {
-  const { run, error } = useTask();
-  const confirm = {
-    variant: 'red',
-    label: t('storage.delete'),
-    onPress: () => run(() => actions.deletePlant(plantId).then(onClose)),
-  };
-  return (
-    <Dialog
-      title={t('storage.deleteTitle')}
-      message={t('storage.deleteBody')}
-      confirm={confirm}
-      onCancel={onClose}
-    >
-      <ErrorNotice error={error} />
-    </Dialog>
-  );
-}
-
 function UnreadableList({ plantIds }) {
   const pictures = usePicturesByPlant();
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
-  const [deletingId, setDeletingId] = useState(null);
   return (
     <View>
       <Notice text={t('storage.unreadableHelp', { count: plantIds.length })} style={styles.inset} />
@@ -48,10 +27,10 @@ function UnreadableList({ plantIds }) {
           thumbnail={pictures.has(id) ? <StoredPicture imageUri={pictures.get(id)} /> : <Leaf />}
           name={t('storage.unreadableName')}
         >
-          <Button
+          <ConfirmedAction
+            action="deleteUnreadable"
             variant="redOutlined"
-            label={t('storage.delete')}
-            onPress={() => setDeletingId(id)}
+            perform={() => actions.deletePlant(id)}
             style={styles.delete}
           />
         </ListRow>
@@ -63,9 +42,6 @@ function UnreadableList({ plantIds }) {
           onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
           style={styles.inset}
         />
-      )}
-      {plantIds.includes(deletingId) && (
-        <DeleteDialog plantId={deletingId} onClose={() => setDeletingId(null)} />
       )}
     </View>
   );

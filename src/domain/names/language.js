@@ -1,5 +1,5 @@
 const KANA = /[\u3040-\u30ff\uff66-\uff9f]/;
-const IDEOGRAPHS = /[\u3400-\u9fff]/;
+export const IDEOGRAPHS = /[\u3400-\u9fff]/;
 
 // The languages written in each script, the most widespread first. Letters of one language come before their script.
 const SCRIPTS = [

@@ -2,14 +2,13 @@ import editDistance from 'damerau-levenshtein';
 import diff from 'fast-diff';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { looseKey } from './fold';
-
-// One of these is a whole word, so a different one is no slip of the finger.
-const IDEOGRAPH = /[\u3400-\u9fff]/;
+import { IDEOGRAPHS } from './language';
 
 /** Whether two loose keys are at most `allowed` slips apart: a letter added, dropped, changed or swapped. */
 export const isWithinSlips = (typed, key, allowed) =>
   Math.abs(typed.length - key.length) <= allowed &&
-  !IDEOGRAPH.test(key) &&
+  // An ideograph is a whole word, so a different one is no slip of the finger.
+  !IDEOGRAPHS.test(key) &&
   editDistance(typed, key).steps <= allowed;
 
 const lettersOf = (text) => [...splitGraphemes(text)].map((letter) => ({ letter, key: looseKey(letter) }));

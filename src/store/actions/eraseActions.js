@@ -1,15 +1,14 @@
 import { logError } from '../../services/log';
 import { isAppKey } from '../format';
-import { emptyData, readDeckKeys, readEverything } from '../storage/readEverything';
+import { emptyData, readDeckKeys } from '../storage/readEverything';
 import { refreshSpares } from '../storage/refreshSpares';
 
 export function createEraseActions(context) {
-  const { store, storage, spares, pictures, temporaryFiles } = context;
+  const { store, storage, records, spares, pictures, temporaryFiles } = context;
 
   async function keepWhatIsLeft() {
     refreshSpares(context).catch((error) => logError('copying what an erase left', error));
-    const { looksWhole, ...data } = await readEverything(storage);
-    store.setState(data);
+    await records.reload();
   }
 
   return {

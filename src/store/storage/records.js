@@ -2,7 +2,7 @@ import { AppError } from '../../domain/AppError';
 import { withRecord } from '../../domain/deck';
 import { DEFAULT_SETTINGS } from '../../domain/reminder';
 import { encodeChecked, entryOf, failedEntry, plantIdOfKey, plantKey, SETTINGS_KEY } from '../format';
-import { readEntries, readEntry } from './readEverything';
+import { readEntries, readEntry, readEverything } from './readEverything';
 
 export const isUnreadable = ({ value, fault }) => !value && fault !== 'missing';
 
@@ -51,6 +51,13 @@ export function createRecords({ store, storage, spares }) {
     show,
 
     refresh: async (keys) => show(await readEntries(storage, keys)),
+
+    /** Shows all that storage holds, and resolves to whether it looks whole. */
+    async reload() {
+      const { looksWhole, ...data } = await readEverything(storage);
+      store.setState(data);
+      return looksWhole;
+    },
 
     /**
      * The record as stored now, which another tab may have changed. Refuses, and brings the store up
