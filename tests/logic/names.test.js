@@ -126,6 +126,12 @@ test.each([
   ['スミレ', 'タチツボスミレ', true],
   ['Rose', 'Primrose', false],
   ['Common mallow', 'Common comfrey', false],
+  ['Yarrow (leaf)', 'Daisy (Leaf)', false],
+  ['Beinwell (Blüte)', 'Schafgarbe [Blüte]', false],
+  ['スミレ（葉）', 'ツユクサ（葉）', false],
+  ['Comfrey (leaf)', 'Russian comfrey (leaf)', true],
+  ['Knitbone (leaf)', 'Comfrey (Knitbone)', true],
+  ['Knitbone (Symphytum officinale)', 'Comfrey (Symphytum officinale)', true],
 ])('showing %s gives away %s: %s', (shown, hidden, expected) => {
   expect(givesAway(plantNamed(shown), plantNamed(hidden))).toBe(expected);
 });

@@ -1,4 +1,5 @@
-import { namesOf } from './readings';
+import { loosePhrase } from './fold';
+import { bracketsOf, namesOf } from './readings';
 
 // Words that unrelated plants share.
 const TELLS_NOTHING =
@@ -17,8 +18,15 @@ const wordsOf = (names) =>
 
 const overlap = (a, b) => a === b || (WRITTEN_WITHOUT_SPACES.test(a) && (a.includes(b) || b.includes(a)));
 
+// A note that both names carry, such as "(leaf)", describes the picture and tells neither name.
+function withoutSharedNote(plant, other) {
+  const [own, others] = [plant, other].map(({ displayName }) => bracketsOf(displayName));
+  const isShared = own?.isNote && others && loosePhrase(own.inside) === loosePhrase(others.inside);
+  return isShared ? { ...plant, displayName: own.outside } : plant;
+}
+
 /** Whether showing the display name of `plant` would tell a name of `hiddenPlant`, or a word of one. */
 export function givesAway(plant, hiddenPlant) {
-  const hidden = wordsOf(namesOf(hiddenPlant));
+  const hidden = wordsOf(namesOf(withoutSharedNote(hiddenPlant, plant)));
   return wordsOf(namesOf(plant).slice(0, 1)).some((word) => hidden.some((other) => overlap(word, other)));
 }

@@ -36,11 +36,17 @@ function listedIn(text) {
   return names.length === 2 ? [...names, `${names[1]} ${names[0]}`] : names;
 }
 
-function partsOf(name) {
+/** What a name says `outside` and `inside` its brackets. Anything there but a scientific name is a note. */
+export function bracketsOf(name) {
   const [, before, inside, after] = BRACKETS.exec(name) ?? [];
-  if (!before) return listedIn(name);
-  const outside = before + after;
-  return [outside, BINOMIAL.test(inside) ? inside : `${inside} ${outside}`, ...listedIn(outside)];
+  return before ? { outside: before + after, inside, isNote: !BINOMIAL.test(inside) } : null;
+}
+
+function partsOf(name) {
+  const brackets = bracketsOf(name);
+  if (!brackets) return listedIn(name);
+  const { outside, inside, isNote } = brackets;
+  return [outside, isNote ? `${inside} ${outside}` : inside, ...listedIn(outside)];
 }
 
 /**
